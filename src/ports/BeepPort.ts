@@ -1,0 +1,3 @@
+export interface BeepPort {
+  play(): void;
+}
