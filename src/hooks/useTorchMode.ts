@@ -1,0 +1,50 @@
+import {useState} from 'react';
+import type {LightRequest} from '../domain/light/lightSession';
+import {useLightSession} from './useLightSession';
+import {useSetting} from './useSetting';
+import {useStores} from './useStores';
+
+type TorchMode = 'steady' | 'strobe' | 'sos';
+
+function isTorchMode(
+  mode: LightRequest['mode'] | undefined,
+): mode is TorchMode {
+  return mode === 'steady' || mode === 'strobe' || mode === 'sos';
+}
+
+/** The Light tab's mode: the running one, or the one the power button starts. */
+export function useTorchMode() {
+  const {light} = useStores();
+  const runningMode = useLightSession()?.request.mode;
+  const [strobeTrigger] = useSetting('strobeTrigger');
+  const [selectedMode, setSelectedMode] = useState<TorchMode>('steady');
+
+  function startMode(mode: TorchMode) {
+    light.start(mode === 'strobe' ? {mode, trigger: strobeTrigger} : {mode});
+  }
+
+  function selectMode(mode: TorchMode | 'red') {
+    if (mode === 'red') {
+      light.start({mode});
+      return;
+    }
+    setSelectedMode(mode);
+    if (runningMode !== undefined && runningMode !== mode) {
+      startMode(mode);
+    }
+  }
+
+  function togglePower() {
+    if (runningMode === undefined) {
+      startMode(selectedMode);
+    } else {
+      light.stop();
+    }
+  }
+
+  const mode: TorchMode | 'morse' =
+    isTorchMode(runningMode) || runningMode === 'morse'
+      ? runningMode
+      : selectedMode;
+  return {mode, selectMode, togglePower};
+}

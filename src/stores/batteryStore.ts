@@ -1,0 +1,31 @@
+import {createStore} from 'zustand/vanilla';
+import type {BatteryPort, BatteryStatus} from '../ports/BatteryPort';
+import {combineSubscriptions} from './combineSubscriptions';
+import type {LifecycleStore} from './lifecycleStore';
+
+export function createBatteryStore(
+  battery: BatteryPort,
+  lifecycle: LifecycleStore,
+) {
+  const store = createStore<BatteryStatus>(() => ({
+    levelPercent: null,
+    isCharging: false,
+  }));
+
+  async function refresh() {
+    store.setState(await battery.getStatus());
+  }
+
+  return {
+    ...store,
+    refresh,
+    connect: () =>
+      combineSubscriptions(
+        battery.subscribe(status => store.setState(status)),
+        // A suspended app receives no battery events.
+        lifecycle.subscribeToForeground(refresh),
+      ),
+  };
+}
+
+export type BatteryStore = ReturnType<typeof createBatteryStore>;
