@@ -11,6 +11,7 @@ const LAYERS = [
 
 const ICON_BARREL = {
   name: 'lucide-react-native',
+  allowTypeImports: true,
   message: 'Import lucide-react-native/icons/<name>; the barrel adds 1.6 MB.',
 };
 
@@ -41,7 +42,12 @@ const UI_LIBRARIES = {
 };
 
 function restrictImports(...patterns) {
-  return {'no-restricted-imports': ['error', {paths: [ICON_BARREL], patterns}]};
+  return {
+    '@typescript-eslint/no-restricted-imports': [
+      'error',
+      {paths: [ICON_BARREL], patterns},
+    ],
+  };
 }
 
 function restrictLayers(importer, layers) {
@@ -54,6 +60,7 @@ function restrictLayers(importer, layers) {
 module.exports = {
   root: true,
   extends: '@react-native',
+  plugins: ['@typescript-eslint'],
   ignorePatterns: ['build/', 'coverage/', 'test-results/'],
   rules: {
     ...restrictImports(),

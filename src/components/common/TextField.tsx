@@ -1,0 +1,99 @@
+import {useState} from 'react';
+import {StyleSheet, TextInput, View, type TextInputProps} from 'react-native';
+import {useAccent, useTheme} from '../../theme/ThemeContext';
+import {fontFamily, radius, sizes, spacing} from '../../theme/tokens';
+import {MAX_FONT_SCALE, Text} from './Text';
+
+interface TextFieldProps extends Omit<TextInputProps, 'style'> {
+  label: string;
+  /** A counter or unit at the trailing edge. */
+  suffix?: string;
+  /** A problem with the text, shown under the field. */
+  message?: string | null;
+}
+
+export function TextField({
+  label,
+  suffix,
+  message,
+  onFocus,
+  onBlur,
+  ...inputProps
+}: TextFieldProps) {
+  const {colors, accents, isDark} = useTheme();
+  const accent = useAccent();
+  const [isFocused, setIsFocused] = useState(false);
+
+  return (
+    <View style={styles.container}>
+      <View
+        style={[
+          styles.field,
+          {
+            backgroundColor: colors.card,
+            borderColor: isFocused ? accent.foreground : colors.outline,
+          },
+        ]}
+      >
+        <TextInput
+          aria-label={label}
+          keyboardAppearance={isDark ? 'dark' : 'light'}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          placeholderTextColor={colors.caption}
+          returnKeyType="done"
+          cursorColor={accent.foreground}
+          {...inputProps}
+          onFocus={event => {
+            setIsFocused(true);
+            onFocus?.(event);
+          }}
+          onBlur={event => {
+            setIsFocused(false);
+            onBlur?.(event);
+          }}
+          style={[styles.input, {color: colors.primary}]}
+        />
+        {suffix !== undefined && (
+          <Text variant="supporting" tone="supporting" isTabular>
+            {suffix}
+          </Text>
+        )}
+      </View>
+      {message ? (
+        <Text
+          role="alert"
+          aria-live="polite"
+          variant="supporting"
+          color={accents.orange.foreground}
+          style={styles.message}
+        >
+          {message}
+        </Text>
+      ) : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {gap: spacing.xs},
+  field: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    borderRadius: radius.button,
+    borderWidth: 1,
+  },
+  // The field's border shows focus in place of the input's outline.
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: sizes.button,
+    padding: 0,
+    fontFamily,
+    fontSize: 17,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+  message: {marginHorizontal: spacing.xs},
+});
