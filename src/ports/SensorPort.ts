@@ -36,5 +36,9 @@ export interface SensorPort {
    * Supports one stream per kind. `rateHz` is a hint of at most 200; light and
    * proximity report only on change.
    */
-  start(kind: SensorKind, rateHz: number, listener: SensorListener): Unsubscribe;
+  start(
+    kind: SensorKind,
+    rateHz: number,
+    listener: SensorListener,
+  ): Unsubscribe;
 }

@@ -1,0 +1,93 @@
+import {useState} from 'react';
+import {ScrollView, StyleSheet, View} from 'react-native';
+import {useStore} from 'zustand';
+import {useSetting} from '../../hooks/useSetting';
+import {useStores} from '../../hooks/useStores';
+import {colorSwatches, spacing} from '../../theme/tokens';
+import {ColorField} from '../common/ColorField';
+import {ColorSwatch} from '../common/ColorSwatch';
+import {SwitchRow} from '../common/SwitchRow';
+import {LedFailureCallout} from './LedFailureCallout';
+import {LightSurface} from './LightSurface';
+import {RainbowDisc} from './RainbowDisc';
+import {RainbowFill} from './RainbowFill';
+
+const {white, warmWhite, pink, violet, blue, green} = colorSwatches;
+const PRESETS = [white, warmWhite, pink, violet, blue, green];
+
+export function ColorLight() {
+  const {light, settings} = useStores();
+  const isFallback = useStore(light, state => state.ledFailure !== null);
+  const [storedColor] = useSetting('lastScreenColor');
+  const [isStoredRainbow] = useSetting('isScreenRainbow');
+  const [isFullscreen, setIsFullscreen] = useSetting('isScreenFullscreen');
+  const [hasPicked, setHasPicked] = useState(false);
+
+  // In place of the torch the screen starts white, whatever colour was last used.
+  const isWhiteForced = isFallback && !hasPicked;
+  const color = isWhiteForced ? white.color : storedColor;
+  const isRainbow = !isWhiteForced && isStoredRainbow;
+
+  function pickColor(lastScreenColor: string) {
+    setHasPicked(true);
+    settings.merge({lastScreenColor, isScreenRainbow: false});
+  }
+
+  function pickRainbow() {
+    setHasPicked(true);
+    settings.merge({isScreenRainbow: true});
+  }
+
+  return (
+    <LightSurface
+      title="Screen light"
+      fill={
+        isRainbow ? (
+          <RainbowFill />
+        ) : (
+          <View
+            testID="light-fill"
+            style={[StyleSheet.absoluteFill, {backgroundColor: color}]}
+          />
+        )
+      }
+    >
+      <LedFailureCallout ledRequest={{mode: 'steady'}} />
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        contentContainerStyle={styles.swatches}
+      >
+        <ColorSwatch
+          label="Rainbow"
+          isSelected={isRainbow}
+          onPress={pickRainbow}
+        >
+          <RainbowDisc />
+        </ColorSwatch>
+        {PRESETS.map(preset => (
+          <ColorSwatch
+            key={preset.name}
+            label={preset.name}
+            color={preset.color}
+            isSelected={!isRainbow && preset.color === color}
+            onPress={() => pickColor(preset.color)}
+          />
+        ))}
+      </ScrollView>
+      <ColorField color={color} onChange={pickColor} />
+      <View style={styles.lastRow}>
+        <SwitchRow
+          label="Fullscreen"
+          value={isFullscreen}
+          onChange={setIsFullscreen}
+        />
+      </View>
+    </LightSurface>
+  );
+}
+
+const styles = StyleSheet.create({
+  swatches: {flexGrow: 1, justifyContent: 'space-between', gap: 2},
+  lastRow: {marginVertical: -spacing.sm},
+});

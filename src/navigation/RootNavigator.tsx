@@ -1,0 +1,48 @@
+import {NavigationContainer} from '@react-navigation/native';
+import {createNativeStackNavigator} from '@react-navigation/native-stack';
+import {useMemo} from 'react';
+import {useAccessibility} from '../hooks/useAccessibility';
+import {createNavigationTheme} from '../theme/libraryThemes';
+import {useTheme} from '../theme/ThemeContext';
+import type {RootStackParamList} from './routes';
+import {TabNavigator} from './TabNavigator';
+import {useScreenLightOptions} from './useScreenLightOptions';
+import {useScreenLightRoute} from './useScreenLightRoute';
+
+const Stack = createNativeStackNavigator<RootStackParamList>();
+
+export function RootNavigator() {
+  const theme = useTheme();
+  const navigationTheme = useMemo(() => createNavigationTheme(theme), [theme]);
+  const {isMotionReduced} = useAccessibility();
+  const {navigationRef, syncRoute, handleBeforeRemove} = useScreenLightRoute();
+  const screenLightOptions = useScreenLightOptions();
+
+  return (
+    <NavigationContainer
+      ref={navigationRef}
+      theme={navigationTheme}
+      documentTitle={{enabled: false}}
+      onReady={syncRoute}
+    >
+      <Stack.Navigator
+        screenOptions={{
+          headerShown: false,
+          orientation: 'portrait_up',
+          statusBarStyle: theme.isDark ? 'light' : 'dark',
+          animation: isMotionReduced ? 'fade' : 'default',
+        }}
+      >
+        <Stack.Screen name="Tabs" component={TabNavigator} />
+        <Stack.Screen
+          name="ScreenLight"
+          getComponent={() =>
+            require('../screens/ScreenLightScreen').ScreenLightScreen
+          }
+          options={screenLightOptions}
+          listeners={{beforeRemove: handleBeforeRemove}}
+        />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,22 @@
+import type {LucideIcon} from 'lucide-react-native';
+import Flashlight from 'lucide-react-native/icons/flashlight';
+import type {ComponentType} from 'react';
+import type {AccentName} from '../theme/themes';
+import type {TabParamList} from './routes';
+
+interface Tab {
+  name: keyof TabParamList;
+  icon: LucideIcon;
+  accentName: AccentName;
+  /** Requires the screen when its tab first opens, which keeps launch short. */
+  getComponent(): ComponentType;
+}
+
+export const TABS: readonly Tab[] = [
+  {
+    name: 'Light',
+    icon: Flashlight,
+    accentName: 'amber',
+    getComponent: () => require('../screens/LightScreen').LightScreen,
+  },
+];
