@@ -1,0 +1,44 @@
+import type {ReactNode} from 'react';
+import {createRoot} from 'react-dom/client';
+import {App} from '../App';
+import type {StoragePort} from '../src/ports/StoragePort';
+import {createFakeServices} from '../test/fakes/createFakeServices';
+import {Outputs} from './panel/Outputs';
+import {SystemControls} from './panel/SystemControls';
+import {PermissionDialog} from './PermissionDialog';
+import {getScenarioName, SCENARIOS} from './scenarios';
+
+const browserStorage: StoragePort = {
+  getItem: async key => localStorage.getItem(key),
+  setItem: async (key, value) => localStorage.setItem(key, value),
+  removeItem: async key => localStorage.removeItem(key),
+};
+
+function renderInto(elementId: string, children: ReactNode) {
+  const element = document.getElementById(elementId);
+  if (element === null) {
+    throw new Error(`index.html has no element with id ${elementId}`);
+  }
+  createRoot(element).render(children);
+}
+
+const services = createFakeServices(SCENARIOS[getScenarioName()]);
+
+// Browser tests reach the fakes through `window.device`.
+Object.assign(window, {device: services});
+
+renderInto(
+  'phone',
+  <>
+    <App services={{...services, storage: browserStorage}} />
+    <PermissionDialog permissions={services.permissions} />
+  </>,
+);
+
+renderInto(
+  'device-panel',
+  <>
+    <Outputs services={services} />
+    <SystemControls services={services} />
+  </>,
+);
