@@ -14,6 +14,7 @@ module.exports = {
   testMatch: ['<rootDir>/test/**/*.test.{ts,tsx}'],
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/test/helpers/setUpJest.ts'],
+  fakeTimers: {enableGlobally: true, doNotFake: ['nextTick', 'queueMicrotask']},
   transform: {'\\.mjs$': 'babel-jest'},
   transformIgnorePatterns: [
     `node_modules/(?!${UNCOMPILED_PACKAGES.join('|')})`,

@@ -1,3 +1,8 @@
 import fc from 'fast-check';
 
 fc.configureGlobal({seed: 20270109});
+
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
