@@ -1,0 +1,19 @@
+import type {ComponentType} from 'react';
+import type {ToolAppearance} from '../components/tools/ToolCard';
+
+interface Tool<Name extends string> extends ToolAppearance {
+  /** The name of the tool's route in the root stack. */
+  name: Name;
+  /** Requires the screen when the tool first opens, which keeps launch short. */
+  getComponent(): ComponentType;
+}
+
+/** Infers the union of the route names from the entries. */
+function defineTools<Name extends string>(tools: readonly Tool<Name>[]) {
+  return tools;
+}
+
+/** Every tool, in the order of the hub. The stack has one route for each. */
+export const TOOLS = defineTools([]);
+
+export type ToolName = (typeof TOOLS)[number]['name'];
