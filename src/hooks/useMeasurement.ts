@@ -6,11 +6,10 @@ import {createReadingStore} from '../stores/readingStore';
 const DEFAULT_INTERVAL_MS = 66;
 
 /**
- * Owns one domain measurement for the life of the screen. Feed samples to
- * `measurement` and call `schedulePublish`; `reading` then follows at most once
- * per `intervalMs`. Call `publish` to show a user's action at once.
+ * As `useMeasurement`, but the caller does not re-render with each reading:
+ * only the components that subscribe to `store` do.
  */
-export function useMeasurement<Measurement, Reading>(
+export function useMeasurementStore<Measurement, Reading>(
   createMeasurement: () => Measurement & {getReading(): Reading},
   intervalMs = DEFAULT_INTERVAL_MS,
 ) {
@@ -18,13 +17,29 @@ export function useMeasurement<Measurement, Reading>(
   const [store] = useState(() =>
     createReadingStore(() => measurement.getReading(), intervalMs),
   );
-  const reading = useStore(store, state => state.reading);
 
   useEffect(() => store.cancelPublish, [store]);
 
+  return {measurement, store};
+}
+
+/**
+ * Owns one domain measurement for the life of the screen. Feed samples to
+ * `measurement` and call `schedulePublish`; `reading` then follows at most once
+ * per `intervalMs`. Call `publish` to show a user's action at once.
+ */
+export function useMeasurement<Measurement, Reading>(
+  createMeasurement: () => Measurement & {getReading(): Reading},
+  intervalMs?: number,
+) {
+  const {measurement, store} = useMeasurementStore<Measurement, Reading>(
+    createMeasurement,
+    intervalMs,
+  );
+
   return {
     measurement,
-    reading,
+    reading: useStore(store, state => state.reading),
     publish: store.publish,
     schedulePublish: store.schedulePublish,
   };

@@ -1,4 +1,5 @@
 import {createStore} from 'zustand/vanilla';
+import {cancelCallback, scheduleCallback} from './publishScheduler';
 
 /**
  * Publishes the result of `computeReading` at most once per `intervalMs`, so a
@@ -9,11 +10,9 @@ export function createReadingStore<Reading>(
   intervalMs: number,
 ) {
   const store = createStore(() => ({reading: computeReading()}));
-  let timeout: ReturnType<typeof setTimeout> | undefined;
 
   function cancelPublish() {
-    clearTimeout(timeout);
-    timeout = undefined;
+    cancelCallback(publish, intervalMs);
   }
 
   function publish() {
@@ -25,8 +24,6 @@ export function createReadingStore<Reading>(
     ...store,
     publish,
     cancelPublish,
-    schedulePublish() {
-      timeout ??= setTimeout(publish, intervalMs);
-    },
+    schedulePublish: () => scheduleCallback(publish, intervalMs),
   };
 }
