@@ -1,0 +1,69 @@
+import {useEffect, useEffectEvent} from 'react';
+import {useStore} from 'zustand';
+import type {PermissionStatus} from '../ports/PermissionPort';
+import {createMicStream} from '../stores/micStream';
+import {createFeatureStoreHook} from './createFeatureStoreHook';
+import {useIsScreenActive} from './useIsScreenActive';
+import {usePermission} from './usePermission';
+import {useStores} from './useStores';
+
+/** Why no audio arrives. An `interrupted` stream recovers by itself. */
+export type MicProblem = Exclude<PermissionStatus, 'granted'> | 'interrupted';
+
+export interface MicStream {
+  status: 'available' | MicProblem;
+  /** The user's remedy for `status`: request, open the settings or try again. */
+  recover(): void;
+}
+
+interface MicStreamOptions {
+  isEnabled?: boolean;
+  /** Keeps the stream open while another screen has the focus. */
+  continuesWhenUnfocused?: boolean;
+  /** Subscribers share `samples`, so it must not be modified. */
+  onSamples(samples: Int16Array): void;
+}
+
+const useSharedMicStream = createFeatureStoreHook(createMicStream);
+
+/**
+ * Delivers microphone chunks while the screen is focused and the app is
+ * visible. Only `recover` raises the permission dialog.
+ */
+export function useMicStream({
+  isEnabled = true,
+  continuesWhenUnfocused = false,
+  onSamples,
+}: MicStreamOptions): MicStream {
+  const {lifecycle, permissions} = useStores();
+  const stream = useSharedMicStream();
+  const permission = usePermission('microphone');
+  const isInterrupted = useStore(stream, state => state.isInterrupted);
+  const isScreenActive = useIsScreenActive();
+  const isAppVisible = useStore(
+    lifecycle,
+    ({appState}) => appState !== 'background',
+  );
+  const handleSamples = useEffectEvent(onSamples);
+  const isRunning =
+    isEnabled &&
+    permission.status === 'granted' &&
+    (continuesWhenUnfocused ? isAppVisible : isScreenActive);
+
+  useEffect(() => {
+    if (isRunning) {
+      return stream.subscribeToSamples(samples => handleSamples(samples));
+    }
+  }, [stream, isRunning]);
+
+  const grantedStatus = isInterrupted ? 'interrupted' : 'available';
+  return {
+    status: permission.status === 'granted' ? grantedStatus : permission.status,
+    recover: {
+      denied: permission.request,
+      blocked: permission.openSettings,
+      unavailable: permissions.refresh,
+      granted: stream.restartStream,
+    }[permission.status],
+  };
+}
