@@ -7,3 +7,11 @@ export function formatCountdown(remainingMs: number): string {
   const seconds = String(totalSeconds % 60).padStart(2, '0');
   return `${Math.floor(totalSeconds / 60)}:${seconds}`;
 }
+
+/** Formats as "3.1 s" under a minute, and as "1 min 5 s" from there. */
+export function formatDuration(durationMs: number): string {
+  const totalSeconds = Math.round(durationMs / SECOND_MS);
+  return totalSeconds < 60
+    ? `${(durationMs / SECOND_MS).toFixed(1)} s`
+    : `${Math.floor(totalSeconds / 60)} min ${totalSeconds % 60} s`;
+}

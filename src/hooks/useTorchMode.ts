@@ -1,10 +1,8 @@
-import {useState} from 'react';
-import type {LightRequest} from '../domain/light/lightSession';
+import {useStore} from 'zustand';
+import type {LightRequest, TorchMode} from '../domain/light/lightSession';
 import {useLightSession} from './useLightSession';
 import {useSetting} from './useSetting';
 import {useStores} from './useStores';
-
-type TorchMode = 'steady' | 'strobe' | 'sos';
 
 function isTorchMode(
   mode: LightRequest['mode'] | undefined,
@@ -17,7 +15,7 @@ export function useTorchMode() {
   const {light} = useStores();
   const runningMode = useLightSession()?.request.mode;
   const [strobeTrigger] = useSetting('strobeTrigger');
-  const [selectedMode, setSelectedMode] = useState<TorchMode>('steady');
+  const selectedMode = useStore(light, state => state.selectedMode);
 
   function startMode(mode: TorchMode) {
     light.start(mode === 'strobe' ? {mode, trigger: strobeTrigger} : {mode});
@@ -28,7 +26,7 @@ export function useTorchMode() {
       light.start({mode});
       return;
     }
-    setSelectedMode(mode);
+    light.selectMode(mode);
     if (runningMode !== undefined && runningMode !== mode) {
       startMode(mode);
     }

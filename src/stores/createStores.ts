@@ -1,5 +1,4 @@
 import {createStore} from 'zustand/vanilla';
-import type {AnalyticsProps} from '../ports/Analytics';
 import type {Services} from '../ports/Services';
 import type {Unsubscribe} from '../ports/Unsubscribe';
 import {settingsEntity} from '../storage/settings';
@@ -16,6 +15,7 @@ import {createNoticeStore} from './noticeStore';
 import {createPermissionStore} from './permissionStore';
 import {createPersistence} from './persistence';
 import {createScreenControlStore} from './screenControlStore';
+import {createUsageTracker} from './usageTracker';
 import {waitForState} from './waitForState';
 
 /** Builds the stores that launch needs. Features create theirs on first use. */
@@ -35,6 +35,7 @@ export function createStores(services: Services) {
   );
   const light = createLightStore({torch, settings, permissions, lifecycle});
   const lightOutput = createLightOutput(torch, light, settings);
+  const usageTracker = createUsageTracker(analytics, settings, light);
 
   async function loadLaunchState() {
     await Promise.all([
@@ -59,12 +60,7 @@ export function createStores(services: Services) {
     persistence,
     screenControl,
     settings,
-
-    trackEvent(event: string, props: AnalyticsProps) {
-      if (settings.getValue().analyticsEnabled) {
-        analytics.track(event, props);
-      }
-    },
+    trackEvent: usageTracker.trackEvent,
 
     /** Subscribes to the device. Disconnecting turns the light off first. */
     connect(): Unsubscribe {
@@ -80,6 +76,7 @@ export function createStores(services: Services) {
         connectAutoOff(light, lifecycle),
         connectBatteryCutoff({light, battery, notices, haptics}),
         connectScreenControl(light, settings, screenControl),
+        usageTracker.connect(),
       );
     },
   };

@@ -1,5 +1,6 @@
 import {createStore} from 'zustand/vanilla';
 import type {LifecyclePort} from '../ports/LifecyclePort';
+import {waitForState} from './waitForState';
 
 export function createLifecycleStore(lifecycle: LifecyclePort) {
   const store = createStore(() => ({appState: lifecycle.getState()}));
@@ -12,6 +13,8 @@ export function createLifecycleStore(lifecycle: LifecyclePort) {
           listener();
         }
       }),
+    waitUntilVisible: () =>
+      waitForState(store, ({appState}) => appState !== 'background'),
     connect() {
       store.setState({appState: lifecycle.getState()});
       return lifecycle.subscribe(appState => store.setState({appState}));

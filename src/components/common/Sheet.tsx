@@ -15,10 +15,19 @@ export interface SheetProps {
   onDismiss(): void;
   /** Rendered in a portal, outside the navigator: navigation hooks do not work. */
   children: ReactNode;
+  /** Stays visible below content that scrolls. */
+  footer?: ReactNode;
 }
 
 /** A modal card at the bottom of the screen. It is open while it is mounted. */
-export function Sheet({title, message, icon, onDismiss, children}: SheetProps) {
+export function Sheet({
+  title,
+  message,
+  icon,
+  onDismiss,
+  children,
+  footer,
+}: SheetProps) {
   const {colors} = useTheme();
   const accentName = useContext(AccentContext);
   useModalPresence(title);
@@ -54,6 +63,7 @@ export function Sheet({title, message, icon, onDismiss, children}: SheetProps) {
                 )}
                 {children}
               </ScrollView>
+              {footer && <View style={styles.footer}>{footer}</View>}
             </Modal>
           </View>
         </KeyboardAvoidingView>
@@ -76,5 +86,6 @@ const styles = StyleSheet.create({
     borderRadius: radius.sheet,
     borderWidth: 1,
   },
+  footer: {padding: spacing.lg, paddingTop: spacing.sm},
   content: {gap: spacing.md, padding: spacing.lg},
 });

@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {useState, type ReactNode} from 'react';
 import {StyleSheet, TextInput, View, type TextInputProps} from 'react-native';
 import {useAccent, useTheme} from '../../theme/ThemeContext';
 import {fontFamily, radius, sizes, spacing} from '../../theme/tokens';
@@ -8,6 +8,8 @@ interface TextFieldProps extends Omit<TextInputProps, 'style'> {
   label: string;
   /** A counter or unit at the trailing edge. */
   suffix?: string;
+  /** A plain `IconButton` after the suffix. */
+  action?: ReactNode;
   /** A problem with the text, shown under the field. */
   message?: string | null;
 }
@@ -15,6 +17,7 @@ interface TextFieldProps extends Omit<TextInputProps, 'style'> {
 export function TextField({
   label,
   suffix,
+  action,
   message,
   onFocus,
   onBlur,
@@ -58,6 +61,7 @@ export function TextField({
             {suffix}
           </Text>
         )}
+        {action && <View style={styles.action}>{action}</View>}
       </View>
       {message ? (
         <Text
@@ -95,5 +99,6 @@ const styles = StyleSheet.create({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
+  action: {marginLeft: -spacing.sm, marginRight: -spacing.md},
   message: {marginHorizontal: spacing.xs},
 });

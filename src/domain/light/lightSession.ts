@@ -14,6 +14,9 @@ export type LightRequest =
   | {mode: 'screen'}
   | {mode: 'red'};
 
+/** The modes that the Light tab's power button can start. */
+export type TorchMode = 'steady' | 'strobe' | 'sos';
+
 /** Why a request for the LED could not use it. */
 export type LedFailure =
   | 'noTorch'
@@ -89,4 +92,14 @@ export function getFallbackSession(request: LightRequest): LightSession | null {
 /** True if `session` fills the screen. The Morse key stays on its own screen. */
 export function isFullscreenSession(session: LightSession | null): boolean {
   return session?.output === 'screen' && session.request.mode !== 'key';
+}
+
+export function isRepeatingLedSignal(session: LightSession | null): boolean {
+  if (session?.output !== 'led') {
+    return false;
+  }
+  const {request} = session;
+  return (
+    request.mode === 'sos' || (request.mode === 'morse' && request.isRepeating)
+  );
 }

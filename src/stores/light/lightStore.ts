@@ -11,6 +11,7 @@ import {
   type LightRequest,
   type LightSession,
   type LightState,
+  type TorchMode,
 } from '../../domain/light/lightSession';
 import {MAX_SAFE_MORSE_WPM} from '../../domain/morse/morseSpeed';
 import type {PermissionStatus} from '../../ports/PermissionPort';
@@ -23,12 +24,13 @@ import type {Settings} from '../../storage/settings';
 import type {EntityStore} from '../entityStore';
 import type {LifecycleStore} from '../lifecycleStore';
 import type {PermissionStore} from '../permissionStore';
-import {waitForState} from '../waitForState';
 
 interface LightStoreState extends LightState {
   capability: TorchCapability;
   /** The timer chosen on the Light tab; null selects the default timer. */
   selectedTimerMin: TimerMin | null;
+  /** The mode that the power button starts. */
+  selectedMode: TorchMode;
 }
 
 interface Dependencies {
@@ -52,6 +54,7 @@ export function createLightStore({
     prompt: null,
     capability: {hasTorch: false, hasStrengthLevels: false},
     selectedTimerMin: null,
+    selectedMode: 'steady',
   }));
   const {getState, setState} = store;
   /** The request awaiting the camera permission. Any other action cancels it. */
@@ -120,7 +123,7 @@ export function createLightStore({
     }
     const status = await permissions.request('camera');
     wasCameraDenied = status !== 'granted';
-    await waitForState(lifecycle, ({appState}) => appState !== 'background');
+    await lifecycle.waitUntilVisible();
     if (pendingRequest !== request) {
       return;
     }
@@ -165,6 +168,15 @@ export function createLightStore({
     ...store,
     stop,
     stopForBackground,
+
+    /** Stops or cancels a request of `mode`, and leaves any other alone. */
+    stopMode(mode: LightRequest['mode']) {
+      if (getState().session?.request.mode === mode) {
+        stop();
+      } else if (pendingRequest?.mode === mode) {
+        pendingRequest = null;
+      }
+    },
 
     async loadCapability() {
       setState({capability: await torch.getCapability()});
@@ -212,6 +224,13 @@ export function createLightStore({
     },
 
     selectDefaultTimer: () => setState({selectedTimerMin: null}),
+
+    selectMode: (selectedMode: TorchMode) => setState({selectedMode}),
+
+    reset() {
+      stop();
+      setState({selectedTimerMin: null, selectedMode: 'steady'});
+    },
 
     /** Handles the end of the current session's output. */
     handleOutputStop(reason: TorchStopReason) {
