@@ -2,6 +2,7 @@ import {StyleSheet, View} from 'react-native';
 import {Portal} from 'react-native-paper';
 import {useStore} from 'zustand';
 import {NoticeHost} from '../components/app/NoticeHost';
+import {SignalDimmer} from '../components/emergency/SignalDimmer';
 import {LightAnnouncer} from '../components/light/LightAnnouncer';
 import {LightPromptSheet} from '../components/light/LightPromptSheet';
 import {useIsModalOpen} from '../hooks/useModalPresence';
@@ -17,7 +18,7 @@ export function AppShell() {
   }
 
   return (
-    <>
+    <SignalDimmer>
       <Portal.Host>
         <View
           aria-hidden={isModalOpen}
@@ -30,7 +31,7 @@ export function AppShell() {
       </Portal.Host>
       <NoticeHost />
       <LightAnnouncer />
-    </>
+    </SignalDimmer>
   );
 }
 

@@ -2,21 +2,25 @@ import {NavigationContainer} from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {useMemo} from 'react';
 import {useAccessibility} from '../hooks/useAccessibility';
+import {useStores} from '../hooks/useStores';
 import {createNavigationTheme} from '../theme/libraryThemes';
 import {useTheme} from '../theme/ThemeContext';
 import type {RootStackParamList} from './routes';
 import {TabNavigator} from './TabNavigator';
+import {useInstantAccess} from './useInstantAccess';
 import {useScreenLightOptions} from './useScreenLightOptions';
 import {useScreenLightRoute} from './useScreenLightRoute';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
 export function RootNavigator() {
+  const {trackEvent} = useStores();
   const theme = useTheme();
   const navigationTheme = useMemo(() => createNavigationTheme(theme), [theme]);
   const {isMotionReduced} = useAccessibility();
   const {navigationRef, syncRoute, handleBeforeRemove} = useScreenLightRoute();
   const screenLightOptions = useScreenLightOptions();
+  useInstantAccess(navigationRef);
 
   return (
     <NavigationContainer
@@ -24,6 +28,11 @@ export function RootNavigator() {
       theme={navigationTheme}
       documentTitle={{enabled: false}}
       onReady={syncRoute}
+      onStateChange={() =>
+        trackEvent('screen_viewed', {
+          screen: navigationRef.getCurrentRoute()?.name ?? 'Tabs',
+        })
+      }
     >
       <Stack.Navigator
         screenOptions={{
@@ -41,6 +50,12 @@ export function RootNavigator() {
           }
           options={screenLightOptions}
           listeners={{beforeRemove: handleBeforeRemove}}
+        />
+        <Stack.Screen
+          name="Licenses"
+          getComponent={() =>
+            require('../screens/LicensesScreen').LicensesScreen
+          }
         />
       </Stack.Navigator>
     </NavigationContainer>

@@ -1,5 +1,7 @@
 import type {LucideIcon} from 'lucide-react-native';
 import Flashlight from 'lucide-react-native/icons/flashlight';
+import Settings from 'lucide-react-native/icons/settings';
+import Siren from 'lucide-react-native/icons/siren';
 import type {ComponentType} from 'react';
 import type {AccentName} from '../theme/themes';
 import type {TabParamList} from './routes';
@@ -18,5 +20,17 @@ export const TABS: readonly Tab[] = [
     icon: Flashlight,
     accentName: 'amber',
     getComponent: () => require('../screens/LightScreen').LightScreen,
+  },
+  {
+    name: 'Emergency',
+    icon: Siren,
+    accentName: 'red',
+    getComponent: () => require('../screens/EmergencyScreen').EmergencyScreen,
+  },
+  {
+    name: 'Settings',
+    icon: Settings,
+    accentName: 'amber',
+    getComponent: () => require('../screens/SettingsScreen').SettingsScreen,
   },
 ];
