@@ -5,9 +5,11 @@ import {useAccessibility} from '../hooks/useAccessibility';
 import {useStores} from '../hooks/useStores';
 import {createNavigationTheme} from '../theme/libraryThemes';
 import {useTheme} from '../theme/ThemeContext';
+import {createAccentLayout} from './createAccentLayout';
 import type {RootStackParamList} from './routes';
 import {TabNavigator} from './TabNavigator';
 import {useInstantAccess} from './useInstantAccess';
+import {TOOLS} from './toolRegistry';
 import {useScreenLightOptions} from './useScreenLightOptions';
 import {useScreenLightRoute} from './useScreenLightRoute';
 
@@ -57,6 +59,14 @@ export function RootNavigator() {
             require('../screens/LicensesScreen').LicensesScreen
           }
         />
+        {TOOLS.map(({name, accentName, getComponent}) => (
+          <Stack.Screen
+            key={name}
+            name={name}
+            getComponent={getComponent}
+            layout={createAccentLayout(accentName)}
+          />
+        ))}
       </Stack.Navigator>
     </NavigationContainer>
   );

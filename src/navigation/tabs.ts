@@ -1,5 +1,6 @@
 import type {LucideIcon} from 'lucide-react-native';
 import Flashlight from 'lucide-react-native/icons/flashlight';
+import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import Settings from 'lucide-react-native/icons/settings';
 import Siren from 'lucide-react-native/icons/siren';
 import type {ComponentType} from 'react';
@@ -26,6 +27,12 @@ export const TABS: readonly Tab[] = [
     icon: Siren,
     accentName: 'red',
     getComponent: () => require('../screens/EmergencyScreen').EmergencyScreen,
+  },
+  {
+    name: 'Tools',
+    icon: LayoutGrid,
+    accentName: 'teal',
+    getComponent: () => require('../screens/ToolsScreen').ToolsScreen,
   },
   {
     name: 'Settings',
