@@ -30,10 +30,13 @@ test('torch modes', async ({app, page}) => {
 test('screen and red light', async ({app}) => {
   await openWithInsets(app);
   await app.pressButton('Screen light');
+  await captureScreen(app, 'screen-light-hint');
+  await app.pressButton('Show controls');
   await app.selectOption('Blue');
   await captureScreen(app, 'screen-light');
   await app.pressButton('Turn off');
   await app.selectOption('Red');
+  await app.pressButton('Show controls');
   await captureScreen(app, 'screen-red');
 });
 

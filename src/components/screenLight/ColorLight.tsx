@@ -41,6 +41,7 @@ export function ColorLight() {
   return (
     <LightSurface
       title="Screen light"
+      startsWithControls={isFallback}
       fill={
         isRainbow ? (
           <RainbowFill />

@@ -8,11 +8,13 @@ import {useStores} from '../../hooks/useStores';
 import {IconButton} from '../common/IconButton';
 import {Text} from '../common/Text';
 import {BottomPanel} from './BottomPanel';
+import {TapHint} from './TapHint';
 
 interface LightSurfaceProps {
   title: string;
   /** Covers the whole screen. */
   fill: ReactNode;
+  startsWithControls?: boolean;
   children: ReactNode;
 }
 
@@ -43,9 +45,14 @@ function PanelHeader({title}: {title: string}) {
 }
 
 /** A fullscreen light whose controls a tap hides and shows. */
-export function LightSurface({title, fill, children}: LightSurfaceProps) {
+export function LightSurface({
+  title,
+  fill,
+  startsWithControls = false,
+  children,
+}: LightSurfaceProps) {
   const {isScreenReaderEnabled} = useAccessibility();
-  const [areControlsShown, setAreControlsShown] = useState(true);
+  const [areControlsShown, setAreControlsShown] = useState(startsWithControls);
 
   return (
     <>
@@ -58,11 +65,13 @@ export function LightSurface({title, fill, children}: LightSurfaceProps) {
       >
         {fill}
       </Pressable>
-      {(areControlsShown || isScreenReaderEnabled) && (
+      {areControlsShown || isScreenReaderEnabled ? (
         <BottomPanel>
           <PanelHeader title={title} />
           {children}
         </BottomPanel>
+      ) : (
+        <TapHint />
       )}
     </>
   );
