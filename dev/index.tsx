@@ -4,9 +4,11 @@ import {App} from '../App';
 import type {StoragePort} from '../src/ports/StoragePort';
 import {createFakeServices} from '../test/fakes/createFakeServices';
 import {Outputs} from './panel/Outputs';
+import {SensorControls} from './panel/SensorControls';
 import {SystemControls} from './panel/SystemControls';
 import {PermissionDialog} from './PermissionDialog';
 import {getScenarioName, SCENARIOS} from './scenarios';
+import {startSensorSimulation} from './simulation/sensorSimulation';
 
 const browserStorage: StoragePort = {
   getItem: async key => localStorage.getItem(key),
@@ -23,9 +25,10 @@ function renderInto(elementId: string, children: ReactNode) {
 }
 
 const services = createFakeServices(SCENARIOS[getScenarioName()]);
+const environment = startSensorSimulation(services);
 
-// Browser tests reach the fakes through `window.device`.
-Object.assign(window, {device: services});
+// Browser tests reach the fakes and the simulations through these globals.
+Object.assign(window, {device: services, environment});
 
 renderInto(
   'phone',
@@ -40,5 +43,6 @@ renderInto(
   <>
     <Outputs services={services} />
     <SystemControls services={services} />
+    <SensorControls environment={environment} sensors={services.sensors} />
   </>,
 );
