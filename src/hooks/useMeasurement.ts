@@ -2,16 +2,13 @@ import {useEffect, useState} from 'react';
 import {useStore} from 'zustand';
 import {createReadingStore} from '../stores/readingStore';
 
-/** 15 updates a second, which leaves headroom under the limit of 20 commits. */
-const DEFAULT_INTERVAL_MS = 66;
-
 /**
  * As `useMeasurement`, but the caller does not re-render with each reading:
  * only the components that subscribe to `store` do.
  */
 export function useMeasurementStore<Measurement, Reading>(
   createMeasurement: () => Measurement & {getReading(): Reading},
-  intervalMs = DEFAULT_INTERVAL_MS,
+  intervalMs?: number,
 ) {
   const [measurement] = useState(createMeasurement);
   const [store] = useState(() =>
@@ -25,8 +22,9 @@ export function useMeasurementStore<Measurement, Reading>(
 
 /**
  * Owns one domain measurement for the life of the screen. Feed samples to
- * `measurement` and call `schedulePublish`; `reading` then follows at most once
- * per `intervalMs`. Call `publish` to show a user's action at once.
+ * `measurement` and call `schedulePublish`; `reading` then follows about once
+ * per `intervalMs`, by default 15 times a second. Call `publish` to show a
+ * user's action at once.
  */
 export function useMeasurement<Measurement, Reading>(
   createMeasurement: () => Measurement & {getReading(): Reading},

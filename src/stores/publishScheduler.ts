@@ -1,37 +1,29 @@
-type Callback = () => void;
+/** 15 updates a second, which leaves headroom under the limit of 20 commits. */
+export const BATCH_INTERVAL_MS = 66;
 
-interface Batch {
-  callbacks: Set<Callback>;
-  timeout: ReturnType<typeof setTimeout>;
-}
+let pendingCallbacks = new Set<() => void>();
+let timeout: ReturnType<typeof setTimeout> | undefined;
 
-const batchesByIntervalMs = new Map<number, Batch>();
-
-function startBatch(intervalMs: number): Batch {
-  const callbacks = new Set<Callback>();
-  const timeout = setTimeout(() => {
-    batchesByIntervalMs.delete(intervalMs);
-    callbacks.forEach(callback => callback());
-  }, intervalMs);
-  const batch = {callbacks, timeout};
-  batchesByIntervalMs.set(intervalMs, batch);
-  return batch;
+function runBatch() {
+  const callbacks = pendingCallbacks;
+  pendingCallbacks = new Set();
+  callbacks.forEach(callback => callback());
 }
 
 /**
- * Calls `callback` once, within `intervalMs`. Callbacks of one interval share a
- * timer, so React renders all of a screen's readings in one commit.
+ * Calls `callback` once, within `BATCH_INTERVAL_MS`. All callbacks share one
+ * timer, so React renders any number of readings in one commit.
  */
-export function scheduleCallback(callback: Callback, intervalMs: number) {
-  const batch = batchesByIntervalMs.get(intervalMs) ?? startBatch(intervalMs);
-  batch.callbacks.add(callback);
+export function addToBatch(callback: () => void) {
+  if (pendingCallbacks.size === 0) {
+    timeout = setTimeout(runBatch, BATCH_INTERVAL_MS);
+  }
+  pendingCallbacks.add(callback);
 }
 
-export function cancelCallback(callback: Callback, intervalMs: number) {
-  const batch = batchesByIntervalMs.get(intervalMs);
-  batch?.callbacks.delete(callback);
-  if (batch?.callbacks.size === 0) {
-    clearTimeout(batch.timeout);
-    batchesByIntervalMs.delete(intervalMs);
+export function removeFromBatch(callback: () => void) {
+  pendingCallbacks.delete(callback);
+  if (pendingCallbacks.size === 0) {
+    clearTimeout(timeout);
   }
 }

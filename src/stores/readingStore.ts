@@ -1,18 +1,27 @@
 import {createStore} from 'zustand/vanilla';
-import {cancelCallback, scheduleCallback} from './publishScheduler';
+import {
+  addToBatch,
+  BATCH_INTERVAL_MS,
+  removeFromBatch,
+} from './publishScheduler';
 
 /**
- * Publishes the result of `computeReading` at most once per `intervalMs`, so a
- * measurement can process every sample while React sees few updates.
+ * Publishes the result of `computeReading` about once per `intervalMs`, and at
+ * most once per `BATCH_INTERVAL_MS`, so a measurement can process every sample
+ * while React sees few updates.
  */
 export function createReadingStore<Reading>(
   computeReading: () => Reading,
-  intervalMs: number,
+  intervalMs = BATCH_INTERVAL_MS,
 ) {
   const store = createStore(() => ({reading: computeReading()}));
+  const delayMs = intervalMs - BATCH_INTERVAL_MS;
+  let timeout: ReturnType<typeof setTimeout> | undefined;
 
   function cancelPublish() {
-    cancelCallback(publish, intervalMs);
+    clearTimeout(timeout);
+    timeout = undefined;
+    removeFromBatch(publish);
   }
 
   function publish() {
@@ -20,10 +29,13 @@ export function createReadingStore<Reading>(
     store.setState({reading: computeReading()});
   }
 
-  return {
-    ...store,
-    publish,
-    cancelPublish,
-    schedulePublish: () => scheduleCallback(publish, intervalMs),
-  };
+  function schedulePublish() {
+    if (delayMs > 0) {
+      timeout ??= setTimeout(() => addToBatch(publish), delayMs);
+    } else {
+      addToBatch(publish);
+    }
+  }
+
+  return {...store, publish, cancelPublish, schedulePublish};
 }
