@@ -26,3 +26,8 @@ export function computeCrossProduct(a: Vector3, b: Vector3): Vector3 {
 export function computeMagnitude(vector: Vector3): number {
   return Math.sqrt(computeDotProduct(vector, vector));
 }
+
+/** `vector` must not be zero. */
+export function normalizeVector(vector: Vector3): Vector3 {
+  return scaleVector(vector, 1 / computeMagnitude(vector));
+}

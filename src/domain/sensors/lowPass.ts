@@ -1,0 +1,49 @@
+import type {SensorReading} from '../../ports/SensorPort';
+import {
+  addVectors,
+  computeMagnitude,
+  scaleVector,
+  type Vector3,
+} from './vector';
+import {createSampleParser} from './vectorSamples';
+
+/** The sample rate at which a filter's `alpha` applies unchanged. */
+export const LOW_PASS_RATE_HZ = 50;
+const NOMINAL_INTERVAL_MS = 1000 / LOW_PASS_RATE_HZ;
+
+interface LowPassOutput {
+  vector: Vector3;
+  /** Filtered by itself, because `vector` shortens while the phone turns. */
+  magnitude: number;
+}
+
+/**
+ * Smooths the valid readings of one vector stream exponentially. The weight
+ * follows each sample's interval, so the response time is the same at any rate.
+ */
+export function createLowPassFilter(alpha: number) {
+  const parseSamples = createSampleParser();
+  let output: LowPassOutput | null = null;
+
+  return {
+    addReadings(readings: readonly SensorReading[]) {
+      for (const {vector, intervalMs} of parseSamples(readings)) {
+        const magnitude = computeMagnitude(vector);
+        if (output === null || intervalMs === null) {
+          output = {vector, magnitude};
+          continue;
+        }
+        const decay = (1 - alpha) ** (intervalMs / NOMINAL_INTERVAL_MS);
+        output = {
+          vector: addVectors(
+            scaleVector(output.vector, decay),
+            scaleVector(vector, 1 - decay),
+          ),
+          magnitude: output.magnitude * decay + magnitude * (1 - decay),
+        };
+      }
+    },
+    /** Returns null until the first valid reading. */
+    getOutput: () => output,
+  };
+}
