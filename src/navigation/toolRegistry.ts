@@ -1,3 +1,6 @@
+import Compass from 'lucide-react-native/icons/compass';
+import Crosshair from 'lucide-react-native/icons/crosshair';
+import Magnet from 'lucide-react-native/icons/magnet';
 import type {ComponentType} from 'react';
 import type {ToolAppearance} from '../components/tools/ToolCard';
 
@@ -14,6 +17,32 @@ function defineTools<Name extends string>(tools: readonly Tool<Name>[]) {
 }
 
 /** Every tool, in the order of the hub. The stack has one route for each. */
-export const TOOLS = defineTools([]);
+export const TOOLS = defineTools([
+  {
+    name: 'Compass',
+    title: 'Compass',
+    description: 'Heading, altitude',
+    icon: Compass,
+    accentName: 'teal',
+    getComponent: () => require('../screens/CompassScreen').CompassScreen,
+  },
+  {
+    name: 'Level',
+    title: 'Level',
+    description: 'Flat or on edge',
+    icon: Crosshair,
+    accentName: 'green',
+    getComponent: () => require('../screens/LevelScreen').LevelScreen,
+  },
+  {
+    name: 'MetalDetector',
+    title: 'Metal Detector',
+    description: 'Studs and screws',
+    icon: Magnet,
+    accentName: 'red',
+    getComponent: () =>
+      require('../screens/MetalDetectorScreen').MetalDetectorScreen,
+  },
+]);
 
 export type ToolName = (typeof TOOLS)[number]['name'];
