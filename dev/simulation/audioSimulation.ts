@@ -3,6 +3,7 @@ import {SECOND_MS} from '../../src/domain/time';
 import {
   createDrumLoop,
   createTone,
+  SAMPLE_RATE_HZ,
   silence,
   synthesizePcm,
   whiteNoise,
@@ -32,6 +33,12 @@ interface AudioSettings {
   tempoBpm: number;
 }
 
+/** Varies the level by a few dB over several seconds. */
+function computeSwellGain(sampleIndex: number): number {
+  const timeSec = sampleIndex / SAMPLE_RATE_HZ;
+  return 1 + 0.3 * Math.sin(0.35 * timeSec) + 0.15 * Math.sin(1.3 * timeSec);
+}
+
 function createSignal({
   source,
   frequencyHz,
@@ -40,7 +47,8 @@ function createSignal({
   const drums = createDrumLoop(tempoBpm);
   const note = createTone(frequencyHz, HARMONIC_AMPLITUDES);
   return {
-    music: (index: number) => 0.6 * drums(index) + 0.8 * note(index),
+    music: (index: number) =>
+      computeSwellGain(index) * (0.3 * drums(index) + 0.95 * note(index)),
     tone: createTone(frequencyHz),
     drums,
     noise: whiteNoise,
