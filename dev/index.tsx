@@ -3,11 +3,13 @@ import {createRoot} from 'react-dom/client';
 import {App} from '../App';
 import type {StoragePort} from '../src/ports/StoragePort';
 import {createFakeServices} from '../test/fakes/createFakeServices';
+import {AudioControls} from './panel/AudioControls';
 import {Outputs} from './panel/Outputs';
 import {SensorControls} from './panel/SensorControls';
 import {SystemControls} from './panel/SystemControls';
 import {PermissionDialog} from './PermissionDialog';
 import {getScenarioName, SCENARIOS} from './scenarios';
+import {startAudioSimulation} from './simulation/audioSimulation';
 import {startSensorSimulation} from './simulation/sensorSimulation';
 
 const browserStorage: StoragePort = {
@@ -26,9 +28,10 @@ function renderInto(elementId: string, children: ReactNode) {
 
 const services = createFakeServices(SCENARIOS[getScenarioName()]);
 const environment = startSensorSimulation(services);
+const audio = startAudioSimulation(services.mic);
 
 // Browser tests reach the fakes and the simulations through these globals.
-Object.assign(window, {device: services, environment});
+Object.assign(window, {device: services, environment, audio});
 
 renderInto(
   'phone',
@@ -43,6 +46,7 @@ renderInto(
   <>
     <Outputs services={services} />
     <SystemControls services={services} />
+    <AudioControls audio={audio} />
     <SensorControls environment={environment} sensors={services.sensors} />
   </>,
 );
