@@ -1,8 +1,11 @@
 import {useEffect, useState} from 'react';
-import {isFixStale} from '../domain/location/locationFix';
+import {
+  createFixTracker,
+  type FixReading,
+} from '../domain/location/locationFix';
 import {SECOND_MS} from '../domain/time';
-import type {LocationFix} from '../ports/LocationPort';
 import {useIsScreenActive} from './useIsScreenActive';
+import {useMeasurement} from './useMeasurement';
 import {
   useMissingPermission,
   type MissingPermission,
@@ -12,43 +15,21 @@ import {useStores} from './useStores';
 /** `disabled` means that the system's location service is off. */
 type WatchStatus = 'watching' | 'disabled' | 'failed';
 
-export interface LocationState {
+export interface LocationState extends FixReading {
   status: WatchStatus | MissingPermission['status'];
-  /** The latest fix, which outlives a loss of signal. */
-  fix: LocationFix | null;
-  /** The age of `fix` once it is stale, and null before that. */
-  staleAgeMs: number | null;
   /** Requests the permission, opens the system settings or restarts the watch. */
   recover(): void;
 }
 
-function useStaleAgeMs(fix: LocationFix | null, isEnabled: boolean) {
-  const [staleAtMs, setStaleAtMs] = useState(0);
-
-  useEffect(() => {
-    if (fix === null || !isEnabled) {
-      return;
-    }
-    const updateAge = () =>
-      setStaleAtMs(isFixStale(fix, Date.now()) ? Date.now() : 0);
-    updateAge();
-    const interval = setInterval(updateAge, SECOND_MS);
-    return () => clearInterval(interval);
-  }, [fix, isEnabled]);
-
-  return fix && isFixStale(fix, staleAtMs) ? staleAtMs - fix.timestampMs : null;
-}
-
 /** Watches the location while the screen is active. It raises no dialog by itself. */
-export function useLocation({isEnabled = true} = {}): LocationState {
+export function useLocation(): LocationState {
   const {services, permissions} = useStores();
   const missingPermission = useMissingPermission('location');
-  const isScreenActive = useIsScreenActive();
-  const isWatching = isEnabled && isScreenActive && missingPermission === null;
+  const isWatching = useIsScreenActive() && missingPermission === null;
   const [status, setStatus] = useState<WatchStatus>('watching');
-  const [fix, setFix] = useState<LocationFix | null>(null);
   const [restartCount, setRestartCount] = useState(0);
-  const staleAgeMs = useStaleAgeMs(fix, isWatching);
+  const {measurement, reading, schedulePublish} =
+    useMeasurement(createFixTracker);
 
   useEffect(() => {
     if (!isWatching) {
@@ -56,8 +37,9 @@ export function useLocation({isEnabled = true} = {}): LocationState {
     }
     setStatus('watching');
     return services.location.watch({
-      onFix(nextFix) {
-        setFix(nextFix);
+      onFix(fix) {
+        measurement.setFix(fix, Date.now());
+        schedulePublish();
         setStatus('watching');
       },
       onError(reason) {
@@ -67,11 +49,31 @@ export function useLocation({isEnabled = true} = {}): LocationState {
         }
       },
     });
-  }, [services, permissions, isWatching, restartCount]);
+  }, [
+    services,
+    permissions,
+    measurement,
+    schedulePublish,
+    isWatching,
+    restartCount,
+  ]);
+
+  useEffect(() => {
+    if (!isWatching) {
+      return;
+    }
+    function updateAge() {
+      measurement.updateAge(Date.now());
+      schedulePublish();
+    }
+    updateAge();
+    const interval = setInterval(updateAge, SECOND_MS);
+    return () => clearInterval(interval);
+  }, [measurement, schedulePublish, isWatching]);
 
   if (missingPermission !== null) {
     return {...missingPermission, fix: null, staleAgeMs: null};
   }
   const recover = () => setRestartCount(count => count + 1);
-  return {status, fix, staleAgeMs, recover};
+  return {...reading, status, recover};
 }

@@ -1,18 +1,11 @@
-import {useNavigation} from '@react-navigation/native';
 import {StyleSheet, View} from 'react-native';
 import {Screen} from '../components/common/Screen';
 import {ToolCard} from '../components/tools/ToolCard';
-import {useStores} from '../hooks/useStores';
-import {TOOLS, type ToolName} from '../navigation/toolRegistry';
+import {TOOLS} from '../navigation/toolRegistry';
+import {useOpenTool} from '../navigation/useOpenTool';
 
 export function ToolsScreen() {
-  const navigation = useNavigation();
-  const {trackEvent} = useStores();
-
-  function openTool(name: ToolName) {
-    navigation.navigate(name);
-    trackEvent('tool_opened', {tool: name});
-  }
+  const openTool = useOpenTool();
 
   return (
     <Screen kind="tab" title="Tools">

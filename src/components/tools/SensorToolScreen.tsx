@@ -6,9 +6,7 @@ import {
 import {ToolScreen, type ToolScreenProps} from './ToolScreen';
 
 interface SensorToolScreenProps<Reading>
-  extends
-    SensorStateMessageProps,
-    Pick<ToolScreenProps, 'title' | 'headerAction' | 'footer'> {
+  extends SensorStateMessageProps, Omit<ToolScreenProps, 'children'> {
   /** Null until the first valid sample. */
   reading: Reading | null;
   children(reading: Reading): ReactNode;

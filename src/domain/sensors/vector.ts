@@ -7,8 +7,8 @@ export function addVectors(a: Vector3, b: Vector3): Vector3 {
   return [a[0] + b[0], a[1] + b[1], a[2] + b[2]];
 }
 
-export function scaleVector([x, y, z]: Vector3, factor: number): Vector3 {
-  return [x * factor, y * factor, z * factor];
+export function scaleVector(vector: Vector3, factor: number): Vector3 {
+  return [vector[0] * factor, vector[1] * factor, vector[2] * factor];
 }
 
 export function computeDotProduct(a: Vector3, b: Vector3): number {
