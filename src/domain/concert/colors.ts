@@ -1,0 +1,91 @@
+import {colord, extend} from 'colord';
+import a11yPlugin from 'colord/plugins/a11y';
+import mixPlugin from 'colord/plugins/mix';
+import {wrapDegrees} from '../math/angles';
+import type {Banner} from './banner';
+
+extend([a11yPlugin, mixPlugin]);
+
+export type ColorScheme = Pick<Banner, 'colorMode' | 'colors'>;
+
+/** WCAG's minimum for large text. */
+const MIN_CONTRAST_RATIO = 3;
+const ADDED_COLOR_ROTATION_DEG = -110;
+const RAINBOW_SPAN_DEG = 280;
+/** Above 50, so that blue stays readable on black. */
+const VIVID_LIGHTNESS_PERCENT = 62;
+const STAR_TINT_RATIO = 0.45;
+const PALETTE_POSITIONS = [0, 0.2, 0.4, 0.6, 0.8, 1];
+
+function getVividColor(hueDeg: number): string {
+  const h = wrapDegrees(hueDeg);
+  return colord({h, s: 100, l: VIVID_LIGHTNESS_PERCENT}).toHex();
+}
+
+/** Appends a vivid colour whose hue differs from that of the last one. */
+export function appendColor(colors: string[]): string[] {
+  const hueDeg = colord(colors[colors.length - 1]).hue();
+  return [...colors, getVividColor(hueDeg + ADDED_COLOR_ROTATION_DEG)];
+}
+
+/** Returns the colours that the mode uses: one, two or three, or none for rainbow. */
+export function getActiveColors({colorMode, colors}: ColorScheme): string[] {
+  if (colorMode === 'gradient') {
+    return colors.length > 1 ? colors : appendColor(colors);
+  }
+  return colorMode === 'solid' ? colors.slice(0, 1) : [];
+}
+
+/** Sets the active colour at `index`, and keeps the colours that the mode hides. */
+export function replaceColor(
+  scheme: ColorScheme,
+  index: number,
+  color: string,
+): string[] {
+  const colors =
+    scheme.colorMode === 'gradient' ? getActiveColors(scheme) : scheme.colors;
+  return colors.map((other, otherIndex) =>
+    otherIndex === index ? color : other,
+  );
+}
+
+/**
+ * Returns the colour at `position`, where 0 to 1 spans the scheme once. Beyond 1 a
+ * gradient reverses and a rainbow continues. `hueShiftDeg` applies to the rainbow.
+ */
+export function getColorAt(
+  scheme: ColorScheme,
+  position: number,
+  hueShiftDeg = 0,
+): string {
+  if (scheme.colorMode === 'rainbow') {
+    return getVividColor(position * RAINBOW_SPAN_DEG + hueShiftDeg);
+  }
+  const colors = getActiveColors(scheme);
+  if (colors.length === 1) {
+    return colors[0];
+  }
+  const stop = (1 - Math.abs(1 - (position % 2))) * (colors.length - 1);
+  const index = Math.min(Math.floor(stop), colors.length - 2);
+  return colord(colors[index])
+    .mix(colors[index + 1], stop - index)
+    .toHex();
+}
+
+/** Returns six colours spread evenly over the scheme. */
+export function getPalette(scheme: ColorScheme): string[] {
+  return PALETTE_POSITIONS.map(position => getColorAt(scheme, position));
+}
+
+/** Returns the palette with every other colour paler, so that one colour still varies. */
+export function getStarPalette(scheme: ColorScheme): string[] {
+  return getPalette(scheme).map((color, index) =>
+    index % 2 === 0
+      ? color
+      : colord(color).mix('#ffffff', STAR_TINT_RATIO).toHex(),
+  );
+}
+
+export function isTooDark(color: string): boolean {
+  return colord(color).contrast('#000000') < MIN_CONTRAST_RATIO;
+}

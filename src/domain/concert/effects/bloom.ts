@@ -1,0 +1,22 @@
+import type {TextLayout, TextRun} from '../text/layoutText';
+
+const DIAMETER_EM = 3.6;
+const MIN_SPACING_EM = 0.85;
+
+export function getBloomDiameter(fontSize: number): number {
+  return fontSize * DIAMETER_EM;
+}
+
+/** Keeps the runs that are far enough apart for their blooms to overlap evenly. */
+export function getBloomLayout(layout: TextLayout): TextLayout {
+  const minSpacing = layout.fontSize * MIN_SPACING_EM;
+  const runs: TextRun[] = [];
+  for (const run of layout.runs) {
+    if (
+      runs.every(({x, y}) => Math.hypot(x - run.x, y - run.y) >= minSpacing)
+    ) {
+      runs.push(run);
+    }
+  }
+  return {...layout, runs};
+}
