@@ -38,7 +38,7 @@ export const DEFAULT_BANNER: Banner = {
   effectIntensity: 0.7,
   speed: 4,
   direction: 'left',
-  fontSize: 200,
+  fontSize: 180,
   isStatic: false,
   isMirrored: false,
   beatSync: false,

@@ -1,10 +1,10 @@
 import {colord, extend} from 'colord';
 import a11yPlugin from 'colord/plugins/a11y';
-import mixPlugin from 'colord/plugins/mix';
-import {wrapDegrees} from '../math/angles';
+import {wrapDegrees, wrapSignedDegrees} from '../math/angles';
 import type {Banner} from './banner';
+import {interpolateRange} from './effects/easing';
 
-extend([a11yPlugin, mixPlugin]);
+extend([a11yPlugin]);
 
 export type ColorScheme = Pick<Banner, 'colorMode' | 'colors'>;
 
@@ -14,12 +14,26 @@ const ADDED_COLOR_ROTATION_DEG = -110;
 const RAINBOW_SPAN_DEG = 280;
 /** Above 50, so that blue stays readable on black. */
 const VIVID_LIGHTNESS_PERCENT = 62;
-const STAR_TINT_RATIO = 0.45;
+const STAR_TINT_RATIO = 0.3;
 const PALETTE_POSITIONS = [0, 0.2, 0.4, 0.6, 0.8, 1];
 
 function getVividColor(hueDeg: number): string {
   const h = wrapDegrees(hueDeg);
   return colord({h, s: 100, l: VIVID_LIGHTNESS_PERCENT}).toHex();
+}
+
+/** Takes the short way round the hue circle, so that the middle stays vivid. */
+function mixColors(startColor: string, endColor: string, fraction: number) {
+  const start = colord(startColor).toHsv();
+  const end = colord(endColor).toHsv();
+  // White and grey have no hue of their own.
+  const startHueDeg = start.s === 0 ? end.h : start.h;
+  const rotationDeg = end.s === 0 ? 0 : wrapSignedDegrees(end.h - startHueDeg);
+  return colord({
+    h: wrapDegrees(startHueDeg + rotationDeg * fraction),
+    s: interpolateRange([start.s, end.s], fraction),
+    v: interpolateRange([start.v, end.v], fraction),
+  }).toHex();
 }
 
 /** Appends a vivid colour whose hue differs from that of the last one. */
@@ -67,9 +81,7 @@ export function getColorAt(
   }
   const stop = (1 - Math.abs(1 - (position % 2))) * (colors.length - 1);
   const index = Math.min(Math.floor(stop), colors.length - 2);
-  return colord(colors[index])
-    .mix(colors[index + 1], stop - index)
-    .toHex();
+  return mixColors(colors[index], colors[index + 1], stop - index);
 }
 
 /** Returns six colours spread evenly over the scheme. */
@@ -80,9 +92,7 @@ export function getPalette(scheme: ColorScheme): string[] {
 /** Returns the palette with every other colour paler, so that one colour still varies. */
 export function getStarPalette(scheme: ColorScheme): string[] {
   return getPalette(scheme).map((color, index) =>
-    index % 2 === 0
-      ? color
-      : colord(color).mix('#ffffff', STAR_TINT_RATIO).toHex(),
+    index % 2 === 0 ? color : mixColors(color, '#ffffff', STAR_TINT_RATIO),
   );
 }
 

@@ -1,0 +1,42 @@
+import {memo, useId} from 'react';
+import Svg, {Defs, RadialGradient, Rect, Stop} from 'react-native-svg';
+import {getBloomDiameter} from '../../../domain/concert/effects/bloom';
+import {Sprite} from './Sprite';
+import type {RunSpriteProps} from './TextSprite';
+
+/** Android draws SVG in software, so the bitmap is small and then enlarged. */
+const BITMAP_SIZE = 64;
+/** Samples of a Gaussian, from the centre to the edge. */
+const STOP_OPACITIES = [0.4, 0.37, 0.29, 0.2, 0.115, 0.058, 0.024, 0.007, 0];
+
+/** A soft disc of the run's colour, behind the text. */
+export const BloomSprite = memo(({x, y, color, fontSize}: RunSpriteProps) => {
+  const gradientId = useId();
+
+  return (
+    <Sprite
+      testID="banner-bloom"
+      x={x}
+      y={y}
+      width={BITMAP_SIZE}
+      height={BITMAP_SIZE}
+      scale={getBloomDiameter(fontSize) / BITMAP_SIZE}
+    >
+      <Svg width={BITMAP_SIZE} height={BITMAP_SIZE}>
+        <Defs>
+          <RadialGradient id={gradientId}>
+            {STOP_OPACITIES.map((opacity, index) => (
+              <Stop
+                key={index}
+                offset={index / (STOP_OPACITIES.length - 1)}
+                stopColor={color}
+                stopOpacity={opacity}
+              />
+            ))}
+          </RadialGradient>
+        </Defs>
+        <Rect width="100%" height="100%" fill={`url(#${gradientId})`} />
+      </Svg>
+    </Sprite>
+  );
+});

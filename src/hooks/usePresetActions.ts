@@ -1,0 +1,4 @@
+import {createPresetActions} from '../stores/concert/presetActions';
+import {createFeatureStoreHook} from './createFeatureStoreHook';
+
+export const usePresetActions = createFeatureStoreHook(createPresetActions);
