@@ -33,12 +33,15 @@ const audio = startAudioSimulation(services.mic);
 // Browser tests reach the fakes and the simulations through these globals.
 Object.assign(window, {device: services, environment, audio});
 
-renderInto(
-  'phone',
-  <>
-    <App services={{...services, storage: browserStorage}} />
-    <PermissionDialog permissions={services.permissions} />
-  </>,
+// A phone has its fonts at launch, and the banner measures its letters once.
+Promise.all([...document.fonts].map(font => font.load())).then(() =>
+  renderInto(
+    'phone',
+    <>
+      <App services={{...services, storage: browserStorage}} />
+      <PermissionDialog permissions={services.permissions} />
+    </>,
+  ),
 );
 
 renderInto(

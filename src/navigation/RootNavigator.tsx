@@ -5,6 +5,7 @@ import {useAccessibility} from '../hooks/useAccessibility';
 import {useStores} from '../hooks/useStores';
 import {createNavigationTheme} from '../theme/libraryThemes';
 import {useTheme} from '../theme/ThemeContext';
+import {CONCERT_DISPLAY_OPTIONS} from './concertRouteOptions';
 import {createAccentLayout} from './createAccentLayout';
 import type {RootStackParamList} from './routes';
 import {TabNavigator} from './TabNavigator';
@@ -52,6 +53,21 @@ export function RootNavigator() {
           }
           options={screenLightOptions}
           listeners={{beforeRemove: handleBeforeRemove}}
+        />
+        <Stack.Screen
+          name="ConcertDisplay"
+          getComponent={() =>
+            require('../screens/ConcertDisplayScreen').ConcertDisplayScreen
+          }
+          options={CONCERT_DISPLAY_OPTIONS}
+          layout={createAccentLayout('violet')}
+        />
+        <Stack.Screen
+          name="Favourites"
+          getComponent={() =>
+            require('../screens/FavouritesScreen').FavouritesScreen
+          }
+          layout={createAccentLayout('violet')}
         />
         <Stack.Screen
           name="Licenses"

@@ -3,6 +3,7 @@ import type {ToolName} from './toolRegistry';
 
 export type TabParamList = {
   Light: undefined;
+  Concert: undefined;
   Emergency: undefined;
   Tools: undefined;
   Settings: undefined;
@@ -11,6 +12,8 @@ export type TabParamList = {
 export type RootStackParamList = Record<ToolName, undefined> & {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   ScreenLight: undefined;
+  ConcertDisplay: {isPreview: boolean};
+  Favourites: undefined;
   Licenses: undefined;
 };
 

@@ -1,6 +1,7 @@
 import type {LucideIcon} from 'lucide-react-native';
 import Flashlight from 'lucide-react-native/icons/flashlight';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
+import Music from 'lucide-react-native/icons/music';
 import Settings from 'lucide-react-native/icons/settings';
 import Siren from 'lucide-react-native/icons/siren';
 import type {ComponentType} from 'react';
@@ -21,6 +22,12 @@ export const TABS: readonly Tab[] = [
     icon: Flashlight,
     accentName: 'amber',
     getComponent: () => require('../screens/LightScreen').LightScreen,
+  },
+  {
+    name: 'Concert',
+    icon: Music,
+    accentName: 'violet',
+    getComponent: () => require('../screens/ConcertScreen').ConcertScreen,
   },
   {
     name: 'Emergency',

@@ -9,26 +9,26 @@ const CAMERA_EXPLANATION = {
   message: 'Access is only for its light. Candela takes no pictures.',
 };
 
-const EXPLANATIONS: Record<LedFailure, {title: string; message: string}> = {
-  noTorch: {
-    title: 'No torch on this device',
-    message: 'Using the screen instead.',
-  },
+const EXPLANATIONS: Record<LedFailure, {title: string; message?: string}> = {
+  noTorch: {title: 'No torch on this device'},
   permissionPending: CAMERA_EXPLANATION,
   permissionDenied: CAMERA_EXPLANATION,
   permissionBlocked: CAMERA_EXPLANATION,
-  unavailable: {
-    title: 'Another app has the torch',
-    message: 'Using the screen instead.',
-  },
-  failed: {
-    title: 'The torch isn’t responding',
-    message: 'Using the screen instead.',
-  },
+  unavailable: {title: 'Another app has the torch'},
+  failed: {title: 'The torch isn’t responding'},
 };
 
-/** Says why the screen replaced the LED. Its action starts `ledRequest` again. */
-export function LedFailureCallout({ledRequest}: {ledRequest: LightRequest}) {
+interface LedFailureCalloutProps {
+  ledRequest: LightRequest;
+  /** Says what happens without the LED. */
+  fallbackMessage?: string;
+}
+
+/** Says why the LED is not in use. Its action starts `ledRequest` again. */
+export function LedFailureCallout({
+  ledRequest,
+  fallbackMessage = 'Using the screen instead.',
+}: LedFailureCalloutProps) {
   const {light, permissions} = useStores();
   const ledFailure = useStore(light, state => state.ledFailure);
   if (ledFailure === null) {
@@ -49,6 +49,7 @@ export function LedFailureCallout({ledRequest}: {ledRequest: LightRequest}) {
     <Callout
       icon={FlashlightOff}
       accentName="amber"
+      message={fallbackMessage}
       {...EXPLANATIONS[ledFailure]}
       action={actions[ledFailure]}
     />
