@@ -32,5 +32,5 @@ export function useLevel() {
     }
   }, [isLevel, haptics]);
 
-  return {stream, reading, isHeld, toggleHold: () => setIsHeld(!isHeld)};
+  return {stream, reading, isHeld, setIsHeld};
 }

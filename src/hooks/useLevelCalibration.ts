@@ -1,4 +1,4 @@
-import {useEffect, useEffectEvent, useState} from 'react';
+import {useCallback, useEffect, useEffectEvent, useState} from 'react';
 import type {LevelReading} from '../domain/level/level';
 import {createLevelOffsets, getZeroTilt} from '../domain/level/levelOffsets';
 import type {Tilt} from '../domain/sensors/orientation';
@@ -16,6 +16,7 @@ export function useLevelCalibration(reading: LevelReading | null) {
   const calibration = useStoredEntity(calibrationEntity);
   const isScreenActive = useIsScreenActive();
   const [isCalibrating, setIsCalibrating] = useState(false);
+  const startCalibration = useCallback(() => setIsCalibrating(true), []);
 
   function storeZeroTilt(zeroTilt: Tilt, message: string) {
     if (reading === null) {
@@ -49,7 +50,7 @@ export function useLevelCalibration(reading: LevelReading | null) {
 
   return {
     isCalibrating,
-    startCalibration: () => setIsCalibrating(true),
+    startCalibration,
     resetCalibration: () =>
       storeZeroTilt({pitchDeg: 0, rollDeg: 0}, 'Zero reset'),
   };

@@ -1,11 +1,7 @@
-import Crosshair from 'lucide-react-native/icons/crosshair';
-import Pause from 'lucide-react-native/icons/pause';
-import Play from 'lucide-react-native/icons/play';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
-import {Button} from '../components/common/Button';
-import {ButtonRow} from '../components/common/ButtonRow';
 import {IconButton} from '../components/common/IconButton';
 import {StatCard} from '../components/common/StatCard';
+import {LevelActions} from '../components/level/LevelActions';
 import {LevelInstrument} from '../components/level/LevelInstrument';
 import {SensorToolScreen} from '../components/tools/SensorToolScreen';
 import {formatNumber} from '../domain/text/formatNumber';
@@ -14,7 +10,7 @@ import {useLevelCalibration} from '../hooks/useLevelCalibration';
 
 export function LevelScreen() {
   const level = useLevel();
-  const {isHeld, toggleHold} = level;
+  const {isHeld, setIsHeld} = level;
   const {isCalibrating, startCalibration, resetCalibration} =
     useLevelCalibration(level.reading);
 
@@ -35,22 +31,12 @@ export function LevelScreen() {
         )
       }
       footer={
-        <ButtonRow>
-          <Button
-            label={isHeld ? 'Resume' : 'Hold'}
-            icon={isHeld ? Play : Pause}
-            variant={isHeld ? 'filled' : 'outlined'}
-            isDisabled={isCalibrating}
-            onPress={toggleHold}
-          />
-          <Button
-            label={isCalibrating ? 'Keep still…' : 'Calibrate zero'}
-            icon={Crosshair}
-            variant="outlined"
-            isDisabled={isHeld || isCalibrating}
-            onPress={startCalibration}
-          />
-        </ButtonRow>
+        <LevelActions
+          isHeld={isHeld}
+          isCalibrating={isCalibrating}
+          onHeldChange={setIsHeld}
+          onCalibrate={startCalibration}
+        />
       }
     >
       {reading => (

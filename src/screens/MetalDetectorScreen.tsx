@@ -17,6 +17,7 @@ export function MetalDetectorScreen() {
     <SensorToolScreen
       title="Metal Detector"
       sensorName="magnetic sensor"
+      waitingHint="Wave the phone in a figure of eight."
       stream={detector.stream}
       reading={detector.reading}
       footer={<Button label="Set baseline" onPress={detector.storeBaseline} />}
@@ -46,7 +47,7 @@ export function MetalDetectorScreen() {
               {
                 label: 'Baseline',
                 value: formatNumber(detector.baselineUT, 1),
-                unit: 'µT',
+                unit: detector.baselineUT === null ? undefined : 'µT',
               },
             ]}
           />

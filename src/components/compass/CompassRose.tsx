@@ -2,14 +2,16 @@ import {memo} from 'react';
 import {StyleSheet} from 'react-native';
 import Animated, {
   useAnimatedStyle,
+  useDerivedValue,
   type SharedValue,
 } from 'react-native-reanimated';
 import {Circle, Path} from 'react-native-svg';
+import {wrapSignedDegrees} from '../../domain/math/angles';
 import {createTickPath, listDialAngles} from '../../domain/math/dial';
 import {useAccent, useTheme} from '../../theme/ThemeContext';
 import {DialCanvas} from '../tools/DialCanvas';
+import {SweepArc} from '../tools/SweepArc';
 import {CompassLabel} from './CompassLabel';
-import {NorthArc} from './NorthArc';
 
 const OUTER_RADIUS = 93;
 const INNER_RADIUS = 50;
@@ -32,7 +34,7 @@ export const CompassRose = memo(({size, headingDeg}: CompassRoseProps) => {
   const rotationStyle = useAnimatedStyle(() => ({
     transform: [{rotate: `${-headingDeg.get()}deg`}],
   }));
-  const arcProps = {size, radius: INNER_RADIUS, headingDeg};
+  const northDeg = useDerivedValue(() => wrapSignedDegrees(-headingDeg.get()));
 
   return (
     <>
@@ -86,8 +88,13 @@ export const CompassRose = memo(({size, headingDeg}: CompassRoseProps) => {
           />
         ))}
       </Animated.View>
-      <NorthArc side="left" {...arcProps} />
-      <NorthArc side="right" {...arcProps} />
+      <SweepArc
+        size={size}
+        radius={INNER_RADIUS}
+        strokeWidth={2.4}
+        color={accent.foreground}
+        sweepDeg={northDeg}
+      />
       <DialCanvas size={size}>
         <Path d={POINTER_PATH} fill={accent.foreground} />
       </DialCanvas>

@@ -16,7 +16,7 @@ export function LevelInstrument({reading, isHeld}: LevelReadoutProps) {
   return (
     <AccentContext value={isLevel ? 'green' : 'amber'}>
       {isEdgePlacement(placement) ? (
-        <InstrumentArea key="edge" minSize={260} maxSize={440}>
+        <InstrumentArea minSize={260} maxSize={440}>
           {size => (
             <DialFrame
               size={size}

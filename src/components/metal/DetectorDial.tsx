@@ -4,18 +4,22 @@ import {formatNumber, formatSignedNumber} from '../../domain/text/formatNumber';
 import {useAnnouncement} from '../../hooks/useAnnouncement';
 import {useSpringValue} from '../../hooks/useSpringValue';
 import {AccentContext} from '../../theme/ThemeContext';
+import {spacing} from '../../theme/tokens';
 import {Quantity} from '../common/Quantity';
 import {Text} from '../common/Text';
 import {DialFrame} from '../tools/DialFrame';
 import {DetectorRings} from './DetectorRings';
 
-/** The readout has its natural size in a dial of this size, and shrinks in a smaller one. */
-const FULL_SCALE_SIZE = 290;
+/** The dial size that holds the full-size readout, for each of its characters. */
+const SIZE_PER_CHARACTER = 64;
+const MIN_CHARACTER_COUNT = 4;
+const MIN_REGULAR_DIAL_SIZE = 260;
 
 const STATUSES = {
-  noBaseline: {label: 'No baseline yet', accentName: 'blue'},
+  noBaseline: {label: 'No baseline yet', accentName: 'amber'},
   staleBaseline: {label: 'Set a new baseline', accentName: 'amber'},
-  clear: {label: 'Nothing detected', accentName: 'green'},
+  // Not green, which would suggest that drilling is safe.
+  clear: {label: 'Nothing detected', accentName: 'blue'},
   detected: {label: 'Metal nearby', accentName: 'red'},
 } as const;
 
@@ -33,7 +37,9 @@ export function DetectorDial({size, reading}: DetectorDialProps) {
     differenceUT === null
       ? formatNumber(fieldUT)
       : formatSignedNumber(differenceUT);
-  const scale = Math.min(1, size / FULL_SCALE_SIZE);
+  // The unit is as wide as one digit.
+  const characterCount = Math.max(MIN_CHARACTER_COUNT, value.length + 1);
+  const scale = Math.min(1, size / (characterCount * SIZE_PER_CHARACTER));
   useAnnouncement(label);
 
   return (
@@ -49,8 +55,11 @@ export function DetectorDial({size, reading}: DetectorDialProps) {
           <Quantity variant="reading" value={value} unit="µT" />
         </View>
         <Text
-          variant={scale < 1 ? 'supportingStrong' : 'bodyStrong'}
+          variant={
+            size < MIN_REGULAR_DIAL_SIZE ? 'supportingStrong' : 'bodyStrong'
+          }
           tone="accent"
+          maxFontSizeMultiplier={1}
         >
           {label}
         </Text>
@@ -60,5 +69,5 @@ export function DetectorDial({size, reading}: DetectorDialProps) {
 }
 
 const styles = StyleSheet.create({
-  value: {marginTop: -8},
+  value: {marginTop: -spacing.sm, marginBottom: -spacing.xs},
 });

@@ -18,12 +18,15 @@ export interface SensorStateMessageProps {
   /** In lower case, as it reads inside a sentence: "motion sensor". */
   sensorName: string;
   stream: SensorStream;
+  /** What the user can do if the first reading is slow to arrive. */
+  waitingHint?: string;
 }
 
 /** Explains why a tool has no reading: its sensor is missing, failed or starting. */
 export function SensorStateMessage({
   sensorName,
   stream,
+  waitingHint = 'If nothing appears, reopen the tool.',
 }: SensorStateMessageProps) {
   switch (stream.status) {
     case 'missing':
@@ -44,11 +47,15 @@ export function SensorStateMessage({
         />
       );
     case 'available':
-      return <WaitingMessage sensorName={sensorName} />;
+      return (
+        <WaitingMessage
+          message={`The ${sensorName} is starting. ${waitingHint}`}
+        />
+      );
   }
 }
 
-function WaitingMessage({sensorName}: {sensorName: string}) {
+function WaitingMessage({message}: {message: string}) {
   const opacity = useSharedValue(0);
   useEffect(() => {
     opacity.set(withDelay(WAITING_DELAY_MS, withTiming(1)));
@@ -59,7 +66,7 @@ function WaitingMessage({sensorName}: {sensorName: string}) {
       <StateMessage
         icon={Radar}
         title="Waiting for a reading"
-        message={`The ${sensorName} is starting.`}
+        message={message}
       />
     </Animated.View>
   );

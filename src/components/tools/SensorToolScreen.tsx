@@ -16,6 +16,7 @@ interface SensorToolScreenProps<Reading>
 export function SensorToolScreen<Reading>({
   sensorName,
   stream,
+  waitingHint,
   reading,
   children,
   ...screenProps
@@ -27,7 +28,11 @@ export function SensorToolScreen<Reading>({
   }
   return (
     <ToolScreen title={screenProps.title} isMeasuring={isAvailable}>
-      <SensorStateMessage sensorName={sensorName} stream={stream} />
+      <SensorStateMessage
+        sensorName={sensorName}
+        stream={stream}
+        waitingHint={waitingHint}
+      />
     </ToolScreen>
   );
 }

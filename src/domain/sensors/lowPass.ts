@@ -1,4 +1,5 @@
 import type {SensorReading} from '../../ports/SensorPort';
+import {SECOND_MS} from '../time';
 import {
   addVectors,
   computeMagnitude,
@@ -9,7 +10,7 @@ import {createSampleParser} from './vectorSamples';
 
 /** The sample rate at which a filter's `alpha` applies unchanged. */
 export const LOW_PASS_RATE_HZ = 50;
-const NOMINAL_INTERVAL_MS = 1000 / LOW_PASS_RATE_HZ;
+const NOMINAL_INTERVAL_MS = SECOND_MS / LOW_PASS_RATE_HZ;
 
 interface LowPassOutput {
   vector: Vector3;
