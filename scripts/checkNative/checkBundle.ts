@@ -5,6 +5,8 @@ import {OUTPUT_DIRECTORY, runReactNativeCli} from './project';
 
 const MAX_BYTECODE_BYTES = 4_200_000;
 const DEVELOPMENT_DIRECTORIES = ['bench', 'dev', 'scripts', 'test'];
+/** As in both release builds. The source map takes the debug information. */
+const HERMES_FLAGS = ['-O', '-w', '-emit-binary', '-output-source-map'];
 
 function compileBytecode(bundleFile: string): string {
   const binaryDirectory =
@@ -12,7 +14,7 @@ function compileBytecode(bundleFile: string): string {
   const bytecodeFile = `${bundleFile}.hbc`;
   execFileSync(
     require.resolve(`hermes-compiler/hermesc/${binaryDirectory}/hermesc`),
-    ['-O', '-w', '-emit-binary', '-out', bytecodeFile, bundleFile],
+    [...HERMES_FLAGS, '-out', bytecodeFile, bundleFile],
   );
   return bytecodeFile;
 }
