@@ -21,7 +21,7 @@ export function InstrumentArea({
   });
 
   return (
-    <View onLayout={handleLayout} style={[styles.area, {minHeight: minSize}]}>
+    <View onLayout={handleLayout} style={[styles.area, {flexBasis: minSize}]}>
       <View style={styles.center}>
         {children(Math.floor(Math.min(width, height, maxSize)))}
       </View>
