@@ -1,0 +1,33 @@
+import type {SensorReading} from '../../src/ports/SensorPort';
+import {createReadings} from './sensorReadings';
+
+export const GRAVITY_MPS2 = 9.80665;
+
+/** Gives a sensor's values at a time in seconds. */
+export type MotionSignal = (timeS: number) => readonly number[];
+
+export function computeSine(frequencyHz: number, timeS: number): number {
+  return Math.sin(2 * Math.PI * frequencyHz * timeS);
+}
+
+/** A phone face up on a surface that vibrates vertically. */
+export function createVibration(
+  frequencyHz: number,
+  amplitudeMps2 = 1,
+): MotionSignal {
+  return timeS => [
+    0,
+    0,
+    GRAVITY_MPS2 + amplitudeMps2 * computeSine(frequencyHz, timeS),
+  ];
+}
+
+export function sampleSignal(
+  signal: MotionSignal,
+  options: Parameters<typeof createReadings>[1],
+): SensorReading[] {
+  return createReadings([], options).map(reading => ({
+    ...reading,
+    values: signal(reading.timestampMs / 1000),
+  }));
+}
