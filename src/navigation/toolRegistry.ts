@@ -1,6 +1,9 @@
 import Compass from 'lucide-react-native/icons/compass';
 import Crosshair from 'lucide-react-native/icons/crosshair';
+import Gauge from 'lucide-react-native/icons/gauge';
 import Magnet from 'lucide-react-native/icons/magnet';
+import Rotate3d from 'lucide-react-native/icons/rotate-3d';
+import Vibrate from 'lucide-react-native/icons/vibrate';
 import type {ComponentType} from 'react';
 import type {ToolAppearance} from '../components/tools/ToolCard';
 
@@ -42,6 +45,30 @@ export const TOOLS = defineTools([
     accentName: 'red',
     getComponent: () =>
       require('../screens/MetalDetectorScreen').MetalDetectorScreen,
+  },
+  {
+    name: 'GForce',
+    title: 'G-Force',
+    description: 'Peaks and impacts',
+    icon: Gauge,
+    accentName: 'amber',
+    getComponent: () => require('../screens/GForceScreen').GForceScreen,
+  },
+  {
+    name: 'Gyroscope',
+    title: 'Gyroscope',
+    description: 'Rotation',
+    icon: Rotate3d,
+    accentName: 'blue',
+    getComponent: () => require('../screens/GyroscopeScreen').GyroscopeScreen,
+  },
+  {
+    name: 'Vibration',
+    title: 'Vibration',
+    description: 'Frequency, strength',
+    icon: Vibrate,
+    accentName: 'violet',
+    getComponent: () => require('../screens/VibrationScreen').VibrationScreen,
   },
 ]);
 
