@@ -1,14 +1,16 @@
 import {useEffect, useEffectEvent} from 'react';
 import {useStore} from 'zustand';
-import type {PermissionStatus} from '../ports/PermissionPort';
 import {createMicStream} from '../stores/micStream';
 import {createFeatureStoreHook} from './createFeatureStoreHook';
 import {useIsScreenActive} from './useIsScreenActive';
-import {usePermission} from './usePermission';
+import {
+  useMissingPermission,
+  type MissingPermission,
+} from './useMissingPermission';
 import {useStores} from './useStores';
 
 /** Why no audio arrives. An `interrupted` stream recovers by itself. */
-export type MicProblem = Exclude<PermissionStatus, 'granted'> | 'interrupted';
+export type MicProblem = MissingPermission['status'] | 'interrupted';
 
 export interface MicStream {
   status: 'available' | MicProblem;
@@ -35,9 +37,9 @@ export function useMicStream({
   continuesWhenUnfocused = false,
   onSamples,
 }: MicStreamOptions): MicStream {
-  const {lifecycle, permissions} = useStores();
+  const {lifecycle} = useStores();
   const stream = useSharedMicStream();
-  const permission = usePermission('microphone');
+  const missingPermission = useMissingPermission('microphone');
   const isInterrupted = useStore(stream, state => state.isInterrupted);
   const isScreenActive = useIsScreenActive();
   const isAppVisible = useStore(
@@ -47,7 +49,7 @@ export function useMicStream({
   const handleSamples = useEffectEvent(onSamples);
   const isRunning =
     isEnabled &&
-    permission.status === 'granted' &&
+    missingPermission === null &&
     (continuesWhenUnfocused ? isAppVisible : isScreenActive);
 
   useEffect(() => {
@@ -56,14 +58,10 @@ export function useMicStream({
     }
   }, [stream, isRunning]);
 
-  const grantedStatus = isInterrupted ? 'interrupted' : 'available';
-  return {
-    status: permission.status === 'granted' ? grantedStatus : permission.status,
-    recover: {
-      denied: permission.request,
-      blocked: permission.openSettings,
-      unavailable: permissions.refresh,
-      granted: stream.restartStream,
-    }[permission.status],
-  };
+  return (
+    missingPermission ?? {
+      status: isInterrupted ? 'interrupted' : 'available',
+      recover: stream.restartStream,
+    }
+  );
 }

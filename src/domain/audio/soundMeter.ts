@@ -21,13 +21,14 @@ import {
 /** One knock on the phone clips at most two of the recent blocks. */
 const SUSTAINED_CLIPPING_BLOCK_COUNT = 3;
 
-export interface SoundMeterSettings {
+interface SoundMeterSettings {
   weighting: 'flat' | 'a';
   /** The level at the microphone's reference RMS. */
   offsetDb: number;
 }
 
 export interface SoundReading extends LevelStats {
+  unit: 'dB' | 'dBA';
   /** Follows the held level, so that a warning does not flicker with music. */
   band: SoundBand | null;
   /** From the held A-weighted level, whatever the weighting. Null while clipping. */
@@ -101,6 +102,7 @@ export function createSoundMeter(
       const band = stats.heldDb === null ? null : classifyLevel(stats.heldDb);
       return {
         ...stats,
+        unit: settings.weighting === 'a' ? 'dBA' : 'dB',
         band: isClipping ? 'dangerous' : band,
         safeExposureMs:
           isClipping || heldDbA === null
