@@ -16,7 +16,7 @@ const CHUNK_SIZE = 1024;
 const MAX_BACKLOG_CHUNK_COUNT = 40;
 const HARMONIC_AMPLITUDES = [1, 0.5, 0.2, 0.12, 0.06, 0.03];
 
-/** `music` is the drum loop under the tone. `failing` gives errors and no audio. */
+/** `music` mixes the tone, the drums and noise. `failing` gives errors and no audio. */
 export const AUDIO_SOURCES = [
   'music',
   'tone',
@@ -48,7 +48,8 @@ function createSignal({
   const note = createTone(frequencyHz, HARMONIC_AMPLITUDES);
   return {
     music: (index: number) =>
-      computeSwellGain(index) * (0.3 * drums(index) + 0.95 * note(index)),
+      computeSwellGain(index) *
+      (0.3 * drums(index) + 0.95 * note(index) + 0.06 * whiteNoise(-index)),
     tone: createTone(frequencyHz),
     drums,
     noise: whiteNoise,

@@ -11,7 +11,9 @@ const IN_TUNE_TOLERANCE_CENTS = 5;
 export const MAX_OFFSET_CENTS = CENTS_PER_SEMITONE / 2;
 
 export interface Note {
-  name: string;
+  letter: string;
+  /** "♯", or empty for a natural note. */
+  accidental: string;
   /** Middle C starts octave 4. */
   octave: number;
   /** A whole number from -50 (flat) to 50 (sharp). */
@@ -27,8 +29,10 @@ export function findNearestNote(frequencyHz: number): Note {
   const offsetCents =
     Math.round(exactMidiNote * CENTS_PER_SEMITONE) -
     midiNote * CENTS_PER_SEMITONE;
+  const [letter, accidental = ''] = NOTE_NAMES[midiNote % SEMITONES_PER_OCTAVE];
   return {
-    name: NOTE_NAMES[midiNote % SEMITONES_PER_OCTAVE],
+    letter,
+    accidental,
     octave: Math.floor(midiNote / SEMITONES_PER_OCTAVE) - 1,
     offsetCents,
     isInTune: Math.abs(offsetCents) <= IN_TUNE_TOLERANCE_CENTS,
@@ -42,6 +46,7 @@ export function formatCents(offsetCents: number): string {
 
 /** Formats as "A4, +6 cents". */
 export function formatPitch(frequencyHz: number): string {
-  const {name, octave, offsetCents} = findNearestNote(frequencyHz);
-  return `${name}${octave}, ${formatCents(offsetCents)}`;
+  const {letter, accidental, octave, offsetCents} =
+    findNearestNote(frequencyHz);
+  return `${letter}${accidental}${octave}, ${formatCents(offsetCents)}`;
 }

@@ -24,6 +24,8 @@ const MIN_ADJACENT_CORRELATION = 0.85;
 const PERIOD_PEAK_RATIO = 0.96;
 /** Decimation flattens narrow peaks, so every peak from this fraction is refined. */
 const CANDIDATE_PEAK_RATIO = 0.75;
+/** Short periods are measured over about this lag, which divides their error. */
+const MEASUREMENT_LAG = 256;
 
 /** Removes the mean and low-pass filters with a moving sum. */
 function smoothFrame(frame: Int16Array, output: Int32Array) {
@@ -78,6 +80,13 @@ function refinePeak(frame: Int32Array, estimatedLag: number): Peak {
   return {position: lag + position, value};
 }
 
+function measurePeriod(frame: Int32Array, period: number): number {
+  const periodCount = Math.floor(MEASUREMENT_LAG / period);
+  return periodCount > 1
+    ? refinePeak(frame, period * periodCount).position / periodCount
+    : period;
+}
+
 /** Returns the period in samples of `frame`, given its decimated correlation's peaks. */
 function selectPeriod(frame: Int32Array, coarsePeaks: Peak[]): number | null {
   const highestValue = Math.max(...coarsePeaks.map(peak => peak.value));
@@ -88,7 +97,7 @@ function selectPeriod(frame: Int32Array, coarsePeaks: Peak[]): number | null {
     if (value >= CANDIDATE_PEAK_RATIO * highestValue) {
       const peak = refinePeak(frame, position * DECIMATION_FACTOR);
       if (peak.value >= PERIOD_PEAK_RATIO * highestValue) {
-        return peak.position;
+        return measurePeriod(frame, peak.position);
       }
     }
   }
