@@ -1,7 +1,9 @@
+import AudioLines from 'lucide-react-native/icons/audio-lines';
 import Compass from 'lucide-react-native/icons/compass';
 import Crosshair from 'lucide-react-native/icons/crosshair';
 import Gauge from 'lucide-react-native/icons/gauge';
 import Magnet from 'lucide-react-native/icons/magnet';
+import Mic from 'lucide-react-native/icons/mic';
 import Rotate3d from 'lucide-react-native/icons/rotate-3d';
 import Vibrate from 'lucide-react-native/icons/vibrate';
 import type {ComponentType} from 'react';
@@ -69,6 +71,23 @@ export const TOOLS = defineTools([
     icon: Vibrate,
     accentName: 'violet',
     getComponent: () => require('../screens/VibrationScreen').VibrationScreen,
+  },
+  {
+    name: 'SoundMeter',
+    title: 'Sound Meter',
+    description: 'Loudness, exposure',
+    icon: Mic,
+    accentName: 'amber',
+    getComponent: () => require('../screens/SoundMeterScreen').SoundMeterScreen,
+  },
+  {
+    name: 'AudioAnalysis',
+    title: 'Audio Analysis',
+    description: 'Spectrum and pitch',
+    icon: AudioLines,
+    accentName: 'blue',
+    getComponent: () =>
+      require('../screens/AudioAnalysisScreen').AudioAnalysisScreen,
   },
 ]);
 
