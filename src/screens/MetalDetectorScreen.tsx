@@ -24,7 +24,7 @@ export function MetalDetectorScreen() {
     >
       {reading => (
         <>
-          <InstrumentArea minSize={210} maxSize={380}>
+          <InstrumentArea minSize={190} maxSize={380}>
             {size => <DetectorDial size={size} reading={reading} />}
           </InstrumentArea>
           <Text variant="supporting" tone="caption" isCentered>

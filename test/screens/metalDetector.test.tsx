@@ -89,7 +89,7 @@ it('applies a changed threshold', async () => {
 
 it('prompts instead of sounding when it opens far from the baseline', async () => {
   const device = await openDetector(48);
-  expectLabel('Set a new baseline: 48 µT');
+  expectLabel('Set new baseline: 48 µT');
 
   await pressButton('Set baseline');
   await emitField(device, 48);
@@ -105,5 +105,5 @@ it('prompts when the app returns in a different field', async () => {
   await runAction(() => device.lifecycle.setState('active'));
   await emitField(device, 48);
 
-  expectLabel('Set a new baseline: 48 µT');
+  expectLabel('Set new baseline: 48 µT');
 });

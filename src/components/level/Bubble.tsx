@@ -15,6 +15,15 @@ interface BubbleProps extends Size {
 
 const BubbleShape = memo(({width, height}: Size) => {
   const accent = useAccent();
+  // Inset by one point, so that the canvas does not clip the stroke.
+  const outline = {
+    x: 1,
+    y: 1,
+    width: width - 2,
+    height: height - 2,
+    rx: height / 2 - 1,
+  };
+
   return (
     <Svg width={width} height={height}>
       <Defs>
@@ -23,13 +32,13 @@ const BubbleShape = memo(({width, height}: Size) => {
           <Stop offset={1} stopColor={fixedColors.white} stopOpacity={0} />
         </RadialGradient>
       </Defs>
-      <Rect width={width} height={height} rx={height / 2} fill={accent.fill} />
       <Rect
-        width={width}
-        height={height}
-        rx={height / 2}
-        fill="url(#levelBubble)"
+        {...outline}
+        fill={accent.fill}
+        fillOpacity={0.88}
+        stroke={accent.foreground}
       />
+      <Rect {...outline} fill="url(#levelBubble)" />
     </Svg>
   );
 });

@@ -2,8 +2,9 @@ import Crosshair from 'lucide-react-native/icons/crosshair';
 import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
 import {memo} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {spacing} from '../../theme/tokens';
 import {Button} from '../common/Button';
-import {ButtonRow} from '../common/ButtonRow';
 
 interface LevelActionsProps {
   isHeld: boolean;
@@ -14,13 +15,14 @@ interface LevelActionsProps {
 
 export const LevelActions = memo(
   ({isHeld, isCalibrating, onHeldChange, onCalibrate}: LevelActionsProps) => (
-    <ButtonRow>
+    <View style={styles.row}>
       <Button
         label={isHeld ? 'Resume' : 'Hold'}
         icon={isHeld ? Play : Pause}
         variant={isHeld ? 'filled' : 'outlined'}
         isDisabled={isCalibrating}
         onPress={() => onHeldChange(!isHeld)}
+        style={styles.hold}
       />
       <Button
         label={isCalibrating ? 'Keep still…' : 'Calibrate zero'}
@@ -28,7 +30,15 @@ export const LevelActions = memo(
         variant="outlined"
         isDisabled={isHeld || isCalibrating}
         onPress={onCalibrate}
+        style={styles.calibrate}
       />
-    </ButtonRow>
+    </View>
   ),
 );
+
+// Unequal widths keep both labels in one row on a 320-point screen.
+const styles = StyleSheet.create({
+  row: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm},
+  hold: {flexGrow: 1, minWidth: '40%'},
+  calibrate: {flexGrow: 1, minWidth: '55%'},
+});

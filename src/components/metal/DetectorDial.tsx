@@ -17,7 +17,7 @@ const MIN_REGULAR_DIAL_SIZE = 260;
 
 const STATUSES = {
   noBaseline: {label: 'No baseline yet', accentName: 'amber'},
-  staleBaseline: {label: 'Set a new baseline', accentName: 'amber'},
+  staleBaseline: {label: 'Set new baseline', accentName: 'amber'},
   // Not green, which would suggest that drilling is safe.
   clear: {label: 'Nothing detected', accentName: 'blue'},
   detected: {label: 'Metal nearby', accentName: 'red'},
