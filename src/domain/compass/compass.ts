@@ -2,7 +2,7 @@ import type {SensorReading} from '../../ports/SensorPort';
 import {createLowPassFilter} from '../sensors/lowPass';
 import {computeHeadingDeg} from '../sensors/orientation';
 
-const LOW_PASS_ALPHA = 0.15;
+export const LOW_PASS_ALPHA = 0.15;
 /** Android's SENSOR_STATUS_ACCURACY_MEDIUM. */
 const MIN_RELIABLE_ACCURACY = 2;
 
