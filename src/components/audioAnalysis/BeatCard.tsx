@@ -4,7 +4,7 @@ import type {AnalysisReading} from '../../domain/audio/audioAnalysis';
 import {useStoredEntity} from '../../hooks/useStoredEntity';
 import {toolPreferencesEntity} from '../../storage/toolPreferences';
 import {Card} from '../common/Card';
-import {SliderRow} from '../common/SliderRow';
+import {PercentSlider} from '../concert/editor/PercentSlider';
 import {BeatRow} from './BeatRow';
 
 interface BeatCardProps {
@@ -15,18 +15,13 @@ interface BeatCardProps {
 export function BeatCard({store, pulse}: BeatCardProps) {
   const tempoBpm = useStore(store, ({reading}) => reading.tempoBpm);
   const preferences = useStoredEntity(toolPreferencesEntity);
-  const sensitivity = preferences.value.analysisSensitivity;
 
   return (
     <Card hasRows>
       <BeatRow tempoBpm={tempoBpm} pulse={pulse} />
-      <SliderRow
+      <PercentSlider
         label="Sensitivity"
-        value={sensitivity}
-        valueText={`${Math.round(sensitivity * 100)}%`}
-        min={0}
-        max={1}
-        step={0.05}
+        value={preferences.value.analysisSensitivity}
         onChange={analysisSensitivity =>
           preferences.merge({analysisSensitivity})
         }
