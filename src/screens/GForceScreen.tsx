@@ -8,7 +8,9 @@ import {formatNumber} from '../domain/text/formatNumber';
 
 /** An impact lasts a few milliseconds, so it needs the highest rate. */
 const SAMPLE_RATE_HZ = 200;
-const FIXED_SCALES_G = [2, 5, 10, 20];
+const FIXED_SCALES_G = [0.5, 2, 5, 20];
+/** Above the 1 g of a phone at rest, so that noise does not change the scale. */
+const MIN_AUTOMATIC_SCALE_G = 2;
 
 function createStat(label: string, valueG: number) {
   return {label, value: formatNumber(valueG, 2), unit: 'g'};
@@ -40,6 +42,7 @@ export function GForceScreen() {
             unit="g"
             fractionDigits={2}
             fixedScales={FIXED_SCALES_G}
+            minAutomaticScale={MIN_AUTOMATIC_SCALE_G}
             isPaused={isPaused}
           />
         </>

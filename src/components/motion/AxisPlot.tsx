@@ -21,8 +21,9 @@ interface AxisPlotProps {
   trace: AxisTrace;
   unit: string;
   fractionDigits: number;
-  /** Ascending. The first is also the smallest automatic scale. */
+  /** The scales that the user can select, ascending. */
   fixedScales: readonly number[];
+  minAutomaticScale?: number;
   isPaused: boolean;
 }
 
@@ -39,6 +40,7 @@ export function AxisPlot({
   unit,
   fractionDigits,
   fixedScales,
+  minAutomaticScale = fixedScales[0],
   isPaused,
 }: AxisPlotProps) {
   const {colors, accents} = useTheme();
@@ -49,7 +51,7 @@ export function AxisPlot({
     null,
   );
   const scale =
-    fixedScale ?? roundUpToScale(Math.max(trace.amplitude, fixedScales[0]));
+    fixedScale ?? roundUpToScale(Math.max(trace.amplitude, minAutomaticScale));
   const series = AXES.map((axis, index) => ({
     values: visibleAxes.includes(axis) ? trace.series[index] : [],
     color: accents[axis.accentName].foreground,
