@@ -45,6 +45,9 @@ export function useSensorStream({
     });
   }, [streams, kind, rateHz, isRunning]);
 
+  // A failed sensor gets another attempt each time the user returns.
+  useEffect(() => () => setHasFailed(false), [isScreenActive]);
+
   const availableStatus = hasFailed ? 'failed' : 'available';
   return {
     status: isAvailable ? availableStatus : 'missing',
