@@ -1,3 +1,4 @@
+import Activity from 'lucide-react-native/icons/activity';
 import AudioLines from 'lucide-react-native/icons/audio-lines';
 import Compass from 'lucide-react-native/icons/compass';
 import Crosshair from 'lucide-react-native/icons/crosshair';
@@ -88,6 +89,16 @@ export const TOOLS = defineTools([
     accentName: 'blue',
     getComponent: () =>
       require('../screens/AudioAnalysisScreen').AudioAnalysisScreen,
+  },
+  {
+    name: 'SensorDashboard',
+    title: 'Sensor Dashboard',
+    description: 'Every sensor, live',
+    icon: Activity,
+    accentName: 'teal',
+    isWide: true,
+    getComponent: () =>
+      require('../screens/SensorDashboardScreen').SensorDashboardScreen,
   },
 ]);
 

@@ -1,0 +1,35 @@
+import {useEffect} from 'react';
+import {createSignalHistory} from '../domain/plot/signalHistory';
+import {useIsScreenActive} from './useIsScreenActive';
+import {useMeasurement} from './useMeasurement';
+
+const POINT_INTERVAL_MS = 500;
+const POINT_COUNT = 40;
+
+/**
+ * Returns the last 20 seconds of `value`, with NaN where it was null. A timer
+ * advances the history, because some sensors report only on change.
+ */
+export function useValueHistory(value: number | null): Float64Array {
+  const isScreenActive = useIsScreenActive();
+  const {
+    measurement: history,
+    reading: channels,
+    schedulePublish,
+  } = useMeasurement(() => createSignalHistory(1, POINT_COUNT));
+
+  useEffect(() => history.addSample([value ?? NaN]), [history, value]);
+
+  useEffect(() => {
+    if (!isScreenActive) {
+      return;
+    }
+    const interval = setInterval(() => {
+      history.startPoint();
+      schedulePublish();
+    }, POINT_INTERVAL_MS);
+    return () => clearInterval(interval);
+  }, [history, schedulePublish, isScreenActive]);
+
+  return channels[0];
+}
