@@ -10,6 +10,11 @@ export function computeSine(frequencyHz: number, timeS: number): number {
   return Math.sin(2 * Math.PI * frequencyHz * timeS);
 }
 
+/** A phone face up under a constant vertical force. */
+export function createForce(forceG: number): MotionSignal {
+  return () => [0, 0, forceG * GRAVITY_MPS2];
+}
+
 /** A phone face up on a surface that vibrates vertically. */
 export function createVibration(
   frequencyHz: number,
