@@ -18,12 +18,16 @@ export function FavouritesScreen() {
     null,
   );
 
-  const openInEditor = useCallback(
+  const openEditor = useCallback(
+    () => navigation.navigate('Tabs', {screen: 'Concert'}, {pop: true}),
+    [navigation],
+  );
+  const loadIntoEditor = useCallback(
     (preset: ConcertPreset) => {
       loadPreset(preset);
-      navigation.goBack();
+      openEditor();
     },
-    [loadPreset, navigation],
+    [loadPreset, openEditor],
   );
 
   return (
@@ -35,7 +39,7 @@ export function FavouritesScreen() {
       {favourites.length > 0 && (
         <FavouriteList
           favourites={favourites}
-          onLoad={openInEditor}
+          onLoad={loadIntoEditor}
           onRename={setRenamedPreset}
           onDelete={deleteFavourite}
         />
@@ -45,7 +49,7 @@ export function FavouritesScreen() {
           icon={Heart}
           title="Keep your best banners"
           message="No favourites yet — save one from the editor."
-          action={{label: 'Open the editor', onPress: navigation.goBack}}
+          action={{label: 'Open the editor', onPress: openEditor}}
         />
       )}
       {renamedPreset && (

@@ -1,5 +1,9 @@
 import type {ComponentProps} from 'react';
-import {limitEdit, splitGraphemes} from '../../domain/text/graphemes';
+import {
+  limitEdit,
+  MAX_GRAPHEME_LENGTH,
+  splitGraphemes,
+} from '../../domain/text/graphemes';
 import {useStores} from '../../hooks/useStores';
 import {TextField} from '../common/TextField';
 
@@ -9,7 +13,7 @@ interface LimitedTextFieldProps extends ComponentProps<typeof TextField> {
   maxGraphemes: number;
 }
 
-/** A field with a counter. `maxLength` would count code units and cut emoji apart. */
+/** A field that counts and limits graphemes, so that it never cuts an emoji apart. */
 export function LimitedTextField({
   maxGraphemes,
   onChangeText,
@@ -29,6 +33,8 @@ export function LimitedTextField({
   return (
     <TextField
       {...fieldProps}
+      // Spares the native field from laying out a huge paste.
+      maxLength={(maxGraphemes + 1) * MAX_GRAPHEME_LENGTH}
       suffix={`${graphemeCount}/${maxGraphemes}`}
       onChangeText={handleChangeText}
     />

@@ -15,6 +15,9 @@ const RAINBOW_SPAN_DEG = 280;
 /** Above 50, so that blue stays readable on black. */
 const VIVID_LIGHTNESS_PERCENT = 62;
 const STAR_TINT_RATIO = 0.3;
+const BLOOM_SATURATION_GAIN = 1.5;
+/** Lightens the middle of a gradient, where it can pass through a dark blue. */
+const MIDPOINT_DESATURATION = 0.2;
 const PALETTE_POSITIONS = [0, 0.2, 0.4, 0.6, 0.8, 1];
 
 function getVividColor(hueDeg: number): string {
@@ -29,9 +32,10 @@ function mixColors(startColor: string, endColor: string, fraction: number) {
   // White and grey have no hue of their own.
   const startHueDeg = start.s === 0 ? end.h : start.h;
   const rotationDeg = end.s === 0 ? 0 : wrapSignedDegrees(end.h - startHueDeg);
+  const desaturation = MIDPOINT_DESATURATION * Math.sin(Math.PI * fraction);
   return colord({
     h: wrapDegrees(startHueDeg + rotationDeg * fraction),
-    s: interpolateRange([start.s, end.s], fraction),
+    s: interpolateRange([start.s, end.s], fraction) * (1 - desaturation),
     v: interpolateRange([start.v, end.v], fraction),
   }).toHex();
 }
@@ -94,6 +98,12 @@ export function getStarPalette(scheme: ColorScheme): string[] {
   return getPalette(scheme).map((color, index) =>
     index % 2 === 0 ? color : mixColors(color, '#ffffff', STAR_TINT_RATIO),
   );
+}
+
+/** Adds saturation, because a pale colour turns grey as it fades to black. */
+export function getBloomColor(color: string): string {
+  const hsv = colord(color).toHsv();
+  return colord({...hsv, s: hsv.s * BLOOM_SATURATION_GAIN}).toHex();
 }
 
 export function isTooDark(color: string): boolean {

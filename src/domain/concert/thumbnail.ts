@@ -1,5 +1,6 @@
 import {truncateGraphemes} from '../text/graphemes';
 import type {Banner} from './banner';
+import {NO_BEATS} from './effects/beats';
 import type {Range} from './effects/easing';
 import type {Star} from './effects/sprites';
 import {scatterStars} from './effects/starField';
@@ -9,8 +10,8 @@ import type {Point, Viewport} from './viewport';
 
 const MAX_GRAPHEMES = 24;
 const TEXT_HEIGHT_FRACTION = 0.58;
-const STAR_COUNT = 18;
-const STAR_RADIUS_RANGE: Range = [4, 15];
+const STAR_COUNT = 14;
+const STAR_RADIUS_RANGE: Range = [5, 17];
 
 /** Returns `banner` as still text, shortened so that it stays legible. */
 export function getThumbnailBanner(banner: Banner): Banner {
@@ -34,7 +35,7 @@ export function getThumbnailPoint(
   fontSize: number,
 ): Point {
   const amplitude = getWaveAmplitudeEm(effect, effectIntensity) * fontSize;
-  return {x, y: y + amplitude * getWaveOffset(0, wavePhaseIndex)};
+  return {x, y: y + amplitude * getWaveOffset(0, wavePhaseIndex, NO_BEATS)};
 }
 
 export function createThumbnailStars({text}: Banner, size: Viewport): Star[] {

@@ -1,7 +1,7 @@
 import {graphemeSegments} from 'unicode-segmenter/grapheme';
 
 /** In UTF-16 code units. The longest standard emoji has 15. */
-const MAX_GRAPHEME_LENGTH = 32;
+export const MAX_GRAPHEME_LENGTH = 32;
 
 /**
  * Returns the first `maxCount` graphemes of `text`, at a cost that does not depend

@@ -15,17 +15,16 @@ import {
 import type {Stores} from '../createStores';
 import {CONCERT_TEMPLATES} from './templates';
 
+const LIMIT_MESSAGE = `You have ${MAX_FAVOURITE_COUNT} favourites, which is the limit. Delete one to save another.`;
+
 /** Moves banners between the editor's draft, the templates and the favourites. */
 export function createPresetActions({notices, persistence}: Stores) {
   const draft = persistence.openStore(concertDraftEntity);
   const favourites = persistence.openStore(favouritesEntity);
 
-  /** Returns false, with a notice, if the list is full. */
+  /** Returns false if the list is full. */
   function insertPreset(preset: ConcertPreset, index: number): boolean {
     if (favourites.getValue().length >= MAX_FAVOURITE_COUNT) {
-      notices.show(
-        `You have ${MAX_FAVOURITE_COUNT} favourites, which is the limit. Delete one to save another.`,
-      );
       return false;
     }
     favourites.update(presets => insertFavourite(presets, preset, index));
@@ -58,13 +57,18 @@ export function createPresetActions({notices, persistence}: Stores) {
       }
     },
 
-    saveDraft() {
+    /** Each notice offers `onView`, because it covers the Favourites button. */
+    saveDraft(onView: () => void) {
+      const viewAction = {label: 'View', onPress: onView};
       const banner = draft.getValue();
       const duplicate = favourites
         .getValue()
         .find(preset => isSameBanner(preset, banner));
       if (duplicate !== undefined) {
-        notices.show(`Already in your favourites as “${duplicate.name}”.`);
+        notices.show(
+          `Already in your favourites as “${duplicate.name}”.`,
+          viewAction,
+        );
         return;
       }
       const preset = createFavourite(
@@ -72,9 +76,10 @@ export function createPresetActions({notices, persistence}: Stores) {
         uuid.v4(),
         new Date().toISOString(),
       );
-      if (insertPreset(preset, 0)) {
-        notices.show('Added to your favourites.');
-      }
+      const message = insertPreset(preset, 0)
+        ? 'Added to your favourites.'
+        : LIMIT_MESSAGE;
+      notices.show(message, viewAction);
     },
 
     renameFavourite(id: string, name: string) {
@@ -97,7 +102,11 @@ export function createPresetActions({notices, persistence}: Stores) {
       favourites.update(presets => presets.filter(({id}) => id !== preset.id));
       notices.show(`Deleted “${preset.name}”.`, {
         label: 'Undo',
-        onPress: () => insertPreset(preset, index),
+        onPress() {
+          if (!insertPreset(preset, index)) {
+            notices.show(LIMIT_MESSAGE);
+          }
+        },
       });
     },
   };

@@ -2,7 +2,6 @@ import {useMemo} from 'react';
 import type {Banner} from '../../../domain/concert/banner';
 import type {ColorScheme} from '../../../domain/concert/colors';
 import {getBloomLayout} from '../../../domain/concert/effects/bloom';
-import {RAINBOW_STEP_MS} from '../../../domain/concert/effects/rainbow';
 import {
   getMountedGroups,
   getStepLength,
@@ -29,6 +28,7 @@ interface BannerTextProps {
   banner: Banner;
   layout: TextLayout;
   scene: Scene;
+  rainbowStepIndex: number;
   hasGlints: boolean;
 }
 
@@ -37,6 +37,7 @@ export function BannerText({
   banner,
   layout,
   scene: baseScene,
+  rainbowStepIndex,
   hasGlints,
 }: BannerTextProps) {
   const {clock, options} = baseScene;
@@ -50,10 +51,6 @@ export function BannerText({
     [baseScene, banner, layout, track, distance],
   );
   const stepIndex = useStepIndex(distance, getStepLength(track));
-  const rainbowStepIndex = useStepIndex(
-    clock.timeMs,
-    banner.colorMode === 'rainbow' ? RAINBOW_STEP_MS : Infinity,
-  );
   const groups = useMemo(
     () => getMountedGroups(layout, track, stepIndex),
     [layout, track, stepIndex],
@@ -92,7 +89,7 @@ export function BannerText({
         <RunLayer
           scene={scene}
           groups={groups}
-          sprite={GlowSprite}
+          sprite={GlyphSprite}
           colorScheme={HIGHLIGHT_SCHEME}
         />
       }

@@ -1,9 +1,11 @@
 import {memo} from 'react';
 import type {Banner} from '../../../domain/concert/banner';
+import {RAINBOW_STEP_MS} from '../../../domain/concert/effects/rainbow';
 import type {Viewport} from '../../../domain/concert/viewport';
 import {useAccessibility} from '../../../hooks/useAccessibility';
 import type {BannerClock} from '../../../hooks/useBannerClock';
 import {useMeasuredSize} from '../../../hooks/useMeasuredSize';
+import {useStepIndex} from '../../../hooks/useStepIndex';
 import {BannerSurface} from './BannerSurface';
 import {BannerText} from './BannerText';
 import {Bursts} from './Bursts';
@@ -26,6 +28,10 @@ export const BannerView = memo(
     const [viewport, handleLayout] = useMeasuredSize(estimatedSize);
     const {layout, measurer} = useTextLayout(banner, viewport);
     const scene = useScene(banner, clock, viewport);
+    const rainbowStepIndex = useStepIndex(
+      clock.timeMs,
+      banner.colorMode === 'rainbow' ? RAINBOW_STEP_MS : Infinity,
+    );
     const {isMotionReduced} = useAccessibility();
     const {text, direction, fontSize, isStatic} = banner;
     const hasStars = banner.effect === 'sparkle';
@@ -48,6 +54,7 @@ export const BannerView = memo(
           banner={banner}
           layout={layout}
           scene={scene}
+          rainbowStepIndex={rainbowStepIndex}
           hasGlints={hasFlares}
         />
         {hasStars && <StarLayer depth="near" scene={scene} />}

@@ -1,5 +1,6 @@
 import {memo, useId} from 'react';
 import Svg, {Defs, RadialGradient, Rect, Stop} from 'react-native-svg';
+import {getBloomColor} from '../../../domain/concert/colors';
 import {getBloomDiameter} from '../../../domain/concert/effects/bloom';
 import {Sprite} from './Sprite';
 import type {RunSpriteProps} from './TextSprite';
@@ -12,10 +13,10 @@ const STOP_OPACITIES = [0.4, 0.37, 0.29, 0.2, 0.115, 0.058, 0.024, 0.007, 0];
 /** A soft disc of the run's colour, behind the text. */
 export const BloomSprite = memo(({x, y, color, fontSize}: RunSpriteProps) => {
   const gradientId = useId();
+  const bloomColor = getBloomColor(color);
 
   return (
     <Sprite
-      testID="banner-bloom"
       x={x}
       y={y}
       width={BITMAP_SIZE}
@@ -29,7 +30,7 @@ export const BloomSprite = memo(({x, y, color, fontSize}: RunSpriteProps) => {
               <Stop
                 key={index}
                 offset={index / (STOP_OPACITIES.length - 1)}
-                stopColor={color}
+                stopColor={bloomColor}
                 stopOpacity={opacity}
               />
             ))}

@@ -27,7 +27,7 @@ function Glint({index, options, scene}: GlintProps) {
   const radius = layout.fontSize * GLINT_RADIUS_EM;
 
   return (
-    <Animated.View testID="glint" style={[PARTICLE_STYLE, animatedStyle]}>
+    <Animated.View style={[PARTICLE_STYLE, animatedStyle]}>
       <StarSprite
         stars={[{x: 0, y: 0, radius, colorIndex: 0}]}
         palette={[fixedColors.white]}

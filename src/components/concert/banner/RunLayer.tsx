@@ -28,14 +28,15 @@ interface RunGroupViewProps {
 function RunGroupView({scene, group, children}: RunGroupViewProps) {
   const {banner, distance, layout} = scene;
   const {direction, intensity} = scene.options;
-  const {timeMs} = scene.clock;
+  const {timeMs, beats} = scene.clock;
   const {originDistance, wavePhaseIndex} = group;
   const amplitude =
     getWaveAmplitudeEm(banner.effect, intensity) * layout.fontSize;
 
   const animatedStyle = useAnimatedStyle(() => {
     const offset = distance.get() - originDistance;
-    const waveOffset = amplitude * getWaveOffset(timeMs.get(), wavePhaseIndex);
+    const waveOffset =
+      amplitude * getWaveOffset(timeMs.get(), wavePhaseIndex, beats.get());
     return {
       transform: [
         {translateX: offset * direction.x},

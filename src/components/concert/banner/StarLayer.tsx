@@ -23,9 +23,7 @@ function StarGroupView({group, scene}: {group: StarGroup; scene: Scene}) {
   const {options, palette} = scene;
   const {timeMs, beats} = scene.clock;
   const animatedStyle = useAnimatedStyle(() =>
-    getFrameStyle(
-      getStarFrame(group, options, timeMs.get(), beats.get().latestMs),
-    ),
+    getFrameStyle(getStarFrame(group, options, timeMs.get(), beats.get())),
   );
 
   return (

@@ -1,12 +1,5 @@
 import {useId} from 'react';
-import Svg, {
-  Circle,
-  Defs,
-  G,
-  Path,
-  RadialGradient,
-  Stop,
-} from 'react-native-svg';
+import Svg, {Circle, Defs, Path, RadialGradient, Stop} from 'react-native-svg';
 import {
   getStarBounds,
   type Star,
@@ -16,20 +9,53 @@ import {Sprite} from './Sprite';
 
 const PATH_RADIUS = 100;
 const STAR_PATH =
-  'M0-100C4-10 10-4 100 0C10 4 4 10 0 100C-4 10-10 4-100 0C-10-4-4-10 0-100Z';
-const HALO_RADIUS = 95;
+  'M0-100Q3-19 11-11T100 0Q19 3 11 11T0 100Q-3 19-11 11T-100 0Q-19-3-11-11T0-100Z';
+const HALO_RADIUS_RATIO = 0.85;
 
-interface StarSpriteProps {
-  stars: Star[];
-  palette: string[];
+function StarShape({star: {x, y, radius}, color}: {star: Star; color: string}) {
+  const id = useId();
+  const {white} = fixedColors;
+
+  return (
+    <>
+      <Defs>
+        <RadialGradient id={`${id}halo`}>
+          <Stop offset={0.06} stopColor={white} />
+          <Stop offset={0.24} stopColor={color} stopOpacity={0.6} />
+          <Stop offset={0.45} stopColor={color} stopOpacity={0.24} />
+          <Stop offset={0.7} stopColor={color} stopOpacity={0.07} />
+          <Stop offset={1} stopColor={color} stopOpacity={0} />
+        </RadialGradient>
+        <RadialGradient id={`${id}rays`}>
+          <Stop offset={0.16} stopColor={white} />
+          <Stop offset={0.55} stopColor={color} />
+          <Stop offset={1} stopColor={color} stopOpacity={0.4} />
+        </RadialGradient>
+      </Defs>
+      <Circle
+        cx={x}
+        cy={y}
+        r={radius * HALO_RADIUS_RATIO}
+        fill={`url(#${id}halo)`}
+      />
+      <Path
+        d={STAR_PATH}
+        transform={`translate(${x} ${y}) scale(${radius / PATH_RADIUS})`}
+        fill={`url(#${id}rays)`}
+      />
+    </>
+  );
 }
 
 /** Four-point stars with white cores, tinted rays and halos, in one bitmap. */
-export function StarSprite({stars, palette}: StarSpriteProps) {
-  const id = useId();
+export function StarSprite({
+  stars,
+  palette,
+}: {
+  stars: Star[];
+  palette: string[];
+}) {
   const {x, y, width, height} = getStarBounds(stars);
-  const getColorIndex = (star: Star) => star.colorIndex % palette.length;
-  const colorIndexes = [...new Set(stars.map(getColorIndex))];
 
   return (
     <Sprite testID="banner-stars" x={x} y={y} width={width} height={height}>
@@ -38,38 +64,12 @@ export function StarSprite({stars, palette}: StarSpriteProps) {
         height={height}
         viewBox={`${x - width / 2} ${y - height / 2} ${width} ${height}`}
       >
-        <Defs>
-          {colorIndexes.flatMap(index => [
-            <RadialGradient key={`rays${index}`} id={`${id}rays${index}`}>
-              <Stop offset={0.1} stopColor={fixedColors.white} />
-              <Stop offset={0.45} stopColor={palette[index]} />
-            </RadialGradient>,
-            <RadialGradient key={`halo${index}`} id={`${id}halo${index}`}>
-              <Stop offset={0} stopColor={palette[index]} stopOpacity={0.9} />
-              <Stop offset={0.4} stopColor={palette[index]} stopOpacity={0.3} />
-              <Stop
-                offset={0.7}
-                stopColor={palette[index]}
-                stopOpacity={0.08}
-              />
-              <Stop offset={1} stopColor={palette[index]} stopOpacity={0} />
-            </RadialGradient>,
-          ])}
-        </Defs>
         {stars.map((star, index) => (
-          <G
+          <StarShape
             key={index}
-            transform={`translate(${star.x} ${star.y}) scale(${star.radius / PATH_RADIUS})`}
-          >
-            <Circle
-              r={HALO_RADIUS}
-              fill={`url(#${id}halo${getColorIndex(star)})`}
-            />
-            <Path
-              d={STAR_PATH}
-              fill={`url(#${id}rays${getColorIndex(star)})`}
-            />
-          </G>
+            star={star}
+            color={palette[star.colorIndex % palette.length]}
+          />
         ))}
       </Svg>
     </Sprite>

@@ -4,15 +4,18 @@ import Heart from 'lucide-react-native/icons/heart';
 import Play from 'lucide-react-native/icons/play';
 import {Keyboard, StyleSheet, View} from 'react-native';
 import {usePresetActions} from '../../../hooks/usePresetActions';
+import {useStores} from '../../../hooks/useStores';
 import {spacing} from '../../../theme/tokens';
 import {Button} from '../../common/Button';
 
 export function EditorActions({isDisabled}: {isDisabled: boolean}) {
   const navigation = useNavigation();
+  const {notices} = useStores();
   const {saveDraft} = usePresetActions();
 
   function openDisplay(isPreview: boolean) {
     Keyboard.dismiss();
+    notices.dismissAll();
     navigation.navigate('ConcertDisplay', {isPreview});
   }
 
@@ -32,7 +35,7 @@ export function EditorActions({isDisabled}: {isDisabled: boolean}) {
         icon={Heart}
         variant="outlined"
         isDisabled={isDisabled}
-        onPress={saveDraft}
+        onPress={() => saveDraft(() => navigation.navigate('Favourites'))}
         style={styles.secondary}
       />
       <Button

@@ -1,8 +1,6 @@
 import Pencil from 'lucide-react-native/icons/pencil';
 import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
-// React Native's Pressable can drop presses inside a view that a gesture moves.
-import {Pressable} from 'react-native-gesture-handler';
 import type {ConcertPreset} from '../../../domain/concert/favourites';
 import type {Viewport} from '../../../domain/concert/viewport';
 import {useTheme} from '../../../theme/ThemeContext';
@@ -10,6 +8,7 @@ import {radius, sizes, spacing} from '../../../theme/tokens';
 import {Text} from '../../common/Text';
 import {BannerThumbnail} from '../banner/BannerThumbnail';
 import {describeBanner} from '../bannerOptions';
+import {RowButton} from './RowButton';
 import {SwipeToDelete} from './SwipeToDelete';
 
 const CAPTION_HEIGHT = 58;
@@ -26,25 +25,21 @@ export const FavouriteRow = memo(
   ({preset, thumbnailSize, onLoad, onRename, onDelete}: FavouriteRowProps) => {
     const {colors} = useTheme();
     const description = describeBanner(preset);
+    const handleDelete = () => onDelete(preset);
 
     return (
-      <SwipeToDelete onDelete={() => onDelete(preset)}>
+      <SwipeToDelete onDelete={handleDelete}>
         <View
           style={[
             styles.card,
             {backgroundColor: colors.card, borderColor: colors.outline},
           ]}
         >
-          <Pressable
-            accessibilityRole="button"
-            accessibilityLabel={`Load ${preset.name}`}
-            accessibilityHint={description}
-            accessibilityActions={[{name: 'delete', label: 'Delete'}]}
-            onAccessibilityAction={({nativeEvent}) =>
-              nativeEvent.actionName === 'delete' && onDelete(preset)
-            }
+          <RowButton
+            label={`Load ${preset.name}`}
+            hint={description}
             onPress={() => onLoad(preset)}
-            style={({pressed}) => pressed && styles.pressed}
+            onDelete={handleDelete}
           >
             <View style={{height: thumbnailSize.height}}>
               <BannerThumbnail banner={preset} size={thumbnailSize} />
@@ -57,16 +52,16 @@ export const FavouriteRow = memo(
                 {description}
               </Text>
             </View>
-          </Pressable>
+          </RowButton>
           <View style={styles.renameArea}>
-            <Pressable
-              accessibilityRole="button"
-              accessibilityLabel={`Rename ${preset.name}`}
+            <RowButton
+              label={`Rename ${preset.name}`}
               onPress={() => onRename(preset)}
-              style={({pressed}) => [styles.rename, pressed && styles.pressed]}
+              onDelete={handleDelete}
+              style={styles.rename}
             >
               <Pencil size={sizes.icon} color={colors.supporting} />
-            </Pressable>
+            </RowButton>
           </View>
         </View>
       </SwipeToDelete>
@@ -90,5 +85,4 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  pressed: {opacity: 0.7},
 });

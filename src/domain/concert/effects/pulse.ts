@@ -1,4 +1,4 @@
-import {getPulseStartMs, type Beats} from './beats';
+import {getPulseEnvelope, getPulseStartMs, type Beats} from './beats';
 import {easeOut, interpolateRange, type Range} from './easing';
 
 export interface PulseFrame {
@@ -10,22 +10,12 @@ export interface PulseFrame {
   bloomScale: number;
 }
 
-const ATTACK_MS = 70;
-const DECAY_MS = 430;
 const PEAK_SCALE_RANGE: Range = [1.03, 1.2];
 const BRIGHTNESS_RANGE: Range = [0.25, 1];
-const GLOW_OPACITY_RANGE: Range = [0.45, 1];
-const MAX_HIGHLIGHT_OPACITY = 0.3;
-const BLOOM_OPACITY_RANGE: Range = [0.2, 1];
+const GLOW_OPACITY_RANGE: Range = [0.55, 1];
+const MAX_HIGHLIGHT_OPACITY = 0.42;
+const BLOOM_OPACITY_RANGE: Range = [0.22, 1];
 const BLOOM_SCALE_RANGE: Range = [0.7, 1.3];
-
-/** Rises to 1 in `ATTACK_MS`, then decays to 0. It is 0 before the start. */
-export function getPulseEnvelope(elapsedMs: number): number {
-  'worklet';
-  return elapsedMs < ATTACK_MS
-    ? Math.sin((Math.PI / 2) * Math.max(0, elapsedMs / ATTACK_MS))
-    : Math.max(0, 1 - (elapsedMs - ATTACK_MS) / DECAY_MS) ** 2;
-}
 
 export function getPeakScale(intensity: number): number {
   'worklet';

@@ -1,7 +1,7 @@
 import {SECOND_MS} from '../../time';
 import {getViewportScale, type Viewport} from '../viewport';
+import {getBeatLevel, type Beats} from './beats';
 import {interpolateRange, type Range} from './easing';
-import {getPulseEnvelope} from './pulse';
 import {CHANNELS, hashToFraction} from './random';
 import {
   getCycle,
@@ -25,21 +25,21 @@ const STAR_LAYERS = {
     firstSeed: 0,
     groupCount: 14,
     groupSize: 4,
-    radii: [5, 10],
+    radii: [7, 13],
     driftPerSecond: 9,
   },
   middle: {
     firstSeed: 100,
     groupCount: 32,
     groupSize: 1,
-    radii: [14, 26],
+    radii: [18, 32],
     driftPerSecond: 24,
   },
   near: {
     firstSeed: 200,
     groupCount: 12,
     groupSize: 1,
-    radii: [32, 54],
+    radii: [40, 64],
     driftPerSecond: 52,
   },
 } as const;
@@ -52,8 +52,11 @@ const SHIMMER_DEPTH = 0.12;
 const SCALE_RANGE: Range = [0.55, 1.15];
 const OPACITY_RANGE: Range = [0.9, 2.2];
 const MIN_TWINKLE_SCALE = 0.15;
-const BEAT_GAIN = 0.45;
+const BEAT_GAIN = 0.6;
 const MAX_SPIN_DEG = 70;
+/** The largest distance from the centre at which one appears. */
+const STAR_EXTENT_VIEWPORTS = 0.48;
+const GROUP_EXTENT_VIEWPORTS = 0.28;
 /** The upward drift, relative to the drift in the text's direction. */
 const RISE_RATIO = 0.35;
 /** Below 1, it moves stars away from the middle, where the text covers them. */
@@ -113,7 +116,7 @@ export function getStarFrame(
   {seed, stars, lifetimeMs, driftLength}: StarGroup,
   {viewport, direction, intensity}: EffectOptions,
   timeMs: number,
-  lastBeatMs: number,
+  beats: Beats,
 ): SpriteFrame {
   'worklet';
   const phase = hashToFraction(seed, 0, CHANNELS.phase);
@@ -127,11 +130,11 @@ export function getStarFrame(
   const level =
     Math.sin(Math.PI * progress) ** 1.5 *
     (1 + SHIMMER_DEPTH * Math.sin((2 * Math.PI * timeMs) / shimmerPeriodMs)) *
-    (1 + BEAT_GAIN * intensity * getPulseEnvelope(timeMs - lastBeatMs));
+    (1 + BEAT_GAIN * intensity * getBeatLevel(timeMs, beats));
 
   // Scaling or rotating several stars would displace them, so a group only fades.
   const isSingle = stars.length === 1;
-  const extent = isSingle ? 0.48 : 0.2;
+  const extent = isSingle ? STAR_EXTENT_VIEWPORTS : GROUP_EXTENT_VIEWPORTS;
   const spreadY =
     Math.sign(unitY) * Math.abs(unitY) ** VERTICAL_SPREAD_EXPONENT;
   return {

@@ -1,10 +1,13 @@
 import type {Banner} from '../banner';
+import {getBeatLevel, type Beats} from './beats';
 import {interpolateRange, type Range} from './easing';
 
 /** Runs this far apart have the same phase, and so share an animated view. */
 const WAVELENGTH_RUNS = 8;
 const WAVE_PERIOD_MS = 1500;
-const AMPLITUDE_RANGE_EM: Range = [0.04, 0.28];
+const AMPLITUDE_RANGE_EM: Range = [0.06, 0.36];
+/** The wave reaches its full amplitude only on a beat. */
+const BEAT_GAIN_RANGE: Range = [0.65, 1];
 
 /** Returns 0 for any other `effect`. */
 export function getWaveAmplitudeEm(
@@ -23,8 +26,13 @@ export function getWavePhaseIndex(runIndex: number, runCount: number): number {
 }
 
 /** Returns the displacement, from -1 to 1, of a wave that travels to the right. */
-export function getWaveOffset(timeMs: number, phaseIndex: number): number {
+export function getWaveOffset(
+  timeMs: number,
+  phaseIndex: number,
+  beats: Beats,
+): number {
   'worklet';
   const phase = phaseIndex / WAVELENGTH_RUNS - timeMs / WAVE_PERIOD_MS;
-  return Math.sin(2 * Math.PI * phase);
+  const gain = interpolateRange(BEAT_GAIN_RANGE, getBeatLevel(timeMs, beats));
+  return gain * Math.sin(2 * Math.PI * phase);
 }

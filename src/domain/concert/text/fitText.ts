@@ -13,6 +13,7 @@ interface FittedText {
 
 /** Holds accents, descenders and emoji. */
 const LINE_HEIGHT_EM = 1.2;
+const LINE_SPACING_EM = 1.14;
 /** Keeps wrapped lines clear of a landscape phone's camera cutout. */
 const USABLE_WIDTH_FRACTION = 0.88;
 const FONT_SIZE_SEARCH_RATIO = 0.97;
@@ -26,7 +27,7 @@ export function fitText(
   const {effect, effectIntensity, direction, isStatic} = banner;
   const peakScale = effect === 'pulse' ? getPeakScale(effectIntensity) : 1;
   const amplitudeEm = getWaveAmplitudeEm(effect, effectIntensity);
-  const lineHeightEm = LINE_HEIGHT_EM + amplitudeEm / 2;
+  const lineHeightEm = LINE_SPACING_EM + amplitudeEm / 2;
   const isWrapped = isStatic || direction === 'up' || direction === 'down';
   const maxWidth = isWrapped
     ? (viewport.width * USABLE_WIDTH_FRACTION) / peakScale

@@ -9,6 +9,8 @@ interface TextBox {
 }
 
 const MAX_TEXTURE_PX = 4000;
+/** Limits one letter's texture to about 3 MB. */
+const MAX_LETTER_FONT_PX = 600;
 /** Older Android versions do not draw an emoji above 256 px. */
 const MAX_EMOJI_FONT_PX = 200;
 /** A blur loses nothing when enlarged, and costs far less when drawn small. */
@@ -29,7 +31,7 @@ export function getTextBox(
   const drawnFontSize = Math.min(
     fontSize,
     MAX_TEXTURE_PX / pixelRatio / Math.max(widthEm, heightEm),
-    run.isEmoji ? MAX_EMOJI_FONT_PX / pixelRatio : Infinity,
+    (run.isEmoji ? MAX_EMOJI_FONT_PX : MAX_LETTER_FONT_PX) / pixelRatio,
     hasGlow ? MAX_GLOW_FONT_SIZE : Infinity,
   );
   return {
