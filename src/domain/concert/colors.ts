@@ -17,7 +17,7 @@ const VIVID_LIGHTNESS_PERCENT = 62;
 const STAR_TINT_RATIO = 0.3;
 const BLOOM_SATURATION_GAIN = 1.5;
 /** Lightens the middle of a gradient, where it can pass through a dark blue. */
-const MIDPOINT_DESATURATION = 0.2;
+const MIDPOINT_DESATURATION_PER_DEG = 0.0016;
 const PALETTE_POSITIONS = [0, 0.2, 0.4, 0.6, 0.8, 1];
 
 function getVividColor(hueDeg: number): string {
@@ -32,7 +32,10 @@ function mixColors(startColor: string, endColor: string, fraction: number) {
   // White and grey have no hue of their own.
   const startHueDeg = start.s === 0 ? end.h : start.h;
   const rotationDeg = end.s === 0 ? 0 : wrapSignedDegrees(end.h - startHueDeg);
-  const desaturation = MIDPOINT_DESATURATION * Math.sin(Math.PI * fraction);
+  const desaturation =
+    MIDPOINT_DESATURATION_PER_DEG *
+    Math.abs(rotationDeg) *
+    Math.sin(Math.PI * fraction);
   return colord({
     h: wrapDegrees(startHueDeg + rotationDeg * fraction),
     s: interpolateRange([start.s, end.s], fraction) * (1 - desaturation),

@@ -8,7 +8,7 @@ import type {RunSpriteProps} from './TextSprite';
 /** Android draws SVG in software, so the bitmap is small and then enlarged. */
 const BITMAP_SIZE = 64;
 /** Samples of a Gaussian, from the centre to the edge. */
-const STOP_OPACITIES = [0.4, 0.37, 0.29, 0.2, 0.115, 0.058, 0.024, 0.007, 0];
+const STOP_OPACITIES = [0.36, 0.33, 0.26, 0.18, 0.1, 0.05, 0.02, 0.006, 0];
 
 /** A soft disc of the run's colour, behind the text. */
 export const BloomSprite = memo(({x, y, color, fontSize}: RunSpriteProps) => {
