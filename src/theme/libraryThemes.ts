@@ -4,8 +4,7 @@ import {
 } from '@react-navigation/native';
 import {
   configureFonts,
-  MD3DarkTheme,
-  MD3LightTheme,
+  DefaultTheme as PaperTheme,
   type MD3Theme,
 } from 'react-native-paper';
 import type {Theme} from './themes';
@@ -15,13 +14,14 @@ export function createPaperTheme(
   {isDark, colors, accents}: Theme,
   isMotionReduced: boolean,
 ): MD3Theme {
-  const baseTheme = isDark ? MD3DarkTheme : MD3LightTheme;
+  // Paper's Babel plugin cannot map MD3DarkTheme, and would bundle all of Paper.
   return {
-    ...baseTheme,
+    ...PaperTheme,
+    dark: isDark,
     animation: {scale: isMotionReduced ? 0 : 1},
     fonts: configureFonts({config: {fontFamily}}),
     colors: {
-      ...baseTheme.colors,
+      ...PaperTheme.colors,
       primary: accents.amber.fill,
       onPrimary: colors.onAccent,
       background: colors.background,
