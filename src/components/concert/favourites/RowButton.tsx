@@ -34,7 +34,7 @@ export function RowButton({
   return (
     <Pressable
       accessible={false}
-      accessibilityRole="none"
+      role="none"
       onPress={() => {
         onPress();
         haptics.playTick();
