@@ -87,6 +87,8 @@ describe('altitude', () => {
     expectLabel('Barometer: 153 m. Standard pressure');
 
     await emitFix(device, {altitudeM: 30});
+    // The altimeter follows one display update after the fix.
+    await advanceTimers(100);
     expectLabel('Barometer: 30 m. Calibrated by GPS');
 
     await emitSensorValues(device, {barometer: [985]});

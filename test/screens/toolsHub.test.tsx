@@ -1,0 +1,22 @@
+import {screen} from '@testing-library/react-native';
+import {pressButton} from '../helpers/actions';
+import {renderTool} from '../helpers/renderTool';
+
+it.each([
+  'Compass',
+  'Level',
+  'Metal Detector',
+  'G-Force',
+  'Gyroscope',
+  'Vibration',
+  'Sound Meter',
+  'Audio Analysis',
+  'Sensor Dashboard',
+])('opens %s from the hub and returns', async title => {
+  await renderTool(title);
+  expect(screen.getByRole('heading', {name: title})).toBeOnTheScreen();
+
+  await pressButton('Back');
+
+  expect(screen.getByRole('heading', {name: 'Tools'})).toBeOnTheScreen();
+});
