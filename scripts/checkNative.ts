@@ -15,8 +15,12 @@ async function runChecks() {
     ...checkBundle('android'),
     ...checkBundle('ios'),
   ];
-  errors.forEach(error => console.error(`error: ${error}`));
-  process.exitCode = errors.length === 0 ? 0 : 1;
+  if (errors.length > 0) {
+    throw new Error(errors.join('\n'));
+  }
 }
 
-runChecks();
+runChecks().catch((error: Error) => {
+  console.error(error.message);
+  process.exitCode = 1;
+});
