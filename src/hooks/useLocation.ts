@@ -36,13 +36,19 @@ export function useLocation(): LocationState {
       return;
     }
     setStatus('watching');
+    let hasError = false;
     return services.location.watch({
       onFix(fix) {
         measurement.setFix(fix, Date.now());
         schedulePublish();
-        setStatus('watching');
+        // Setting an unchanged state can still cost a React commit.
+        if (hasError) {
+          hasError = false;
+          setStatus('watching');
+        }
       },
       onError(reason) {
+        hasError = true;
         setStatus(reason === 'disabled' ? 'disabled' : 'failed');
         if (reason === 'denied') {
           permissions.refresh();

@@ -26,7 +26,7 @@ const calibrationSchema = v.object({
   ),
 });
 
-export type Calibration = v.InferOutput<typeof calibrationSchema>;
+type Calibration = v.InferOutput<typeof calibrationSchema>;
 
 export const calibrationEntity: StoredEntity<Calibration> = {
   key: STORAGE_KEYS.calibration,

@@ -19,7 +19,7 @@ const toolPreferencesSchema = v.object({
   analysisSensitivity: v.fallback(createNumberSchema(0, 1), 0.5),
 });
 
-export type ToolPreferences = v.InferOutput<typeof toolPreferencesSchema>;
+type ToolPreferences = v.InferOutput<typeof toolPreferencesSchema>;
 
 export const toolPreferencesEntity: StoredEntity<ToolPreferences> = {
   key: STORAGE_KEYS.toolPreferences,

@@ -67,6 +67,15 @@ describe('position', () => {
     expect(screen.getByText(COORDINATES)).toBeOnTheScreen();
   });
 
+  it('clears an error when fixes resume', async () => {
+    const device = await renderTool('Compass');
+    await runAction(() => device.location.emitError('disabled'));
+
+    await emitFix(device);
+
+    expect(screen.queryByText('Location is off')).toBeNull();
+  });
+
   it('replaces a failed watch on Retry', async () => {
     const {location} = await renderTool('Compass');
     const [failedListener] = location.listeners;

@@ -10,7 +10,7 @@ const NT_PER_UT = 1000;
  */
 const MAX_MODEL_AGE_YEARS = 10;
 
-export interface EarthField {
+interface EarthField {
   /** The angle from true north to magnetic north, positive eastwards. */
   declinationDeg: number;
   magnitudeUT: number;

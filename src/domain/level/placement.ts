@@ -13,7 +13,7 @@ const PLACEMENTS = [
 
 /** How the phone rests on the surface that it measures. */
 export type Placement = (typeof PLACEMENTS)[number];
-export type EdgePlacement = Exclude<Placement, 'faceUp' | 'faceDown'>;
+type EdgePlacement = Exclude<Placement, 'faceUp' | 'faceDown'>;
 
 /** The clockwise rotation that makes the screen's content upright on each edge. */
 export const EDGE_ROTATION_DEG: Record<EdgePlacement, number> = {
