@@ -1,5 +1,5 @@
 import {useEffect} from 'react';
-import {createSignalHistory} from '../domain/plot/signalHistory';
+import {createValueHistory} from '../domain/plot/signalHistory';
 import {useIsScreenActive} from './useIsScreenActive';
 import {useMeasurement} from './useMeasurement';
 
@@ -7,18 +7,18 @@ const POINT_INTERVAL_MS = 500;
 const POINT_COUNT = 40;
 
 /**
- * Returns the last 20 seconds of `value`, with NaN where it was null. A timer
+ * Returns up to 20 seconds of `value`, with NaN where it was null. A timer
  * advances the history, because some sensors report only on change.
  */
 export function useValueHistory(value: number | null): Float64Array {
   const isScreenActive = useIsScreenActive();
   const {
     measurement: history,
-    reading: channels,
+    reading: values,
     schedulePublish,
-  } = useMeasurement(() => createSignalHistory(1, POINT_COUNT));
+  } = useMeasurement(() => createValueHistory(POINT_COUNT));
 
-  useEffect(() => history.addSample([value ?? NaN]), [history, value]);
+  useEffect(() => history.addValue(value), [history, value]);
 
   useEffect(() => {
     if (!isScreenActive) {
@@ -31,5 +31,5 @@ export function useValueHistory(value: number | null): Float64Array {
     return () => clearInterval(interval);
   }, [history, schedulePublish, isScreenActive]);
 
-  return channels[0];
+  return values;
 }

@@ -37,13 +37,12 @@ export function ProximityCard() {
   if (reading === null) {
     return <DashboardCard {...CARD} {...WAITING_CONTENT} action={action} />;
   }
-  const isNear = reading === 1;
 
   return (
     <DashboardCard
       {...CARD}
-      value={isNear ? 'Near' : 'Far'}
-      detail={isNear ? 'Sensor covered' : 'Cover the top edge'}
+      value={reading === 1 ? 'Near' : 'Far'}
+      detail="Cover top to test"
       action={action}
     >
       <ValueSparkline value={reading} minSpan={1} isZeroBased />

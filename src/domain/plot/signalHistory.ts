@@ -35,3 +35,18 @@ export function createSignalHistory(channelCount: number, pointCount: number) {
     getReading: () => channels.map(channel => channel.slice()),
   };
 }
+
+/** The history of one value. Its reading grows until it has `maxPointCount` points. */
+export function createValueHistory(maxPointCount: number) {
+  const history = createSignalHistory(1, maxPointCount);
+  let pointCount = 1;
+
+  return {
+    addValue: (value: number | null) => history.addSample([value ?? NaN]),
+    startPoint() {
+      history.startPoint();
+      pointCount = Math.min(pointCount + 1, maxPointCount);
+    },
+    getReading: () => history.getReading()[0].subarray(-pointCount),
+  };
+}
