@@ -1,18 +1,18 @@
-import {computeCombStrength, findBeatAgeFrames} from './beatPhase';
+import {createBeatComb} from './beatComb';
 import {createPeriodEstimator} from './periodEstimator';
 
 const HISTORY_SEC = 12;
-/** A shorter autocorrelation finds periods in noise. */
+/** About one bar at the slowest tempo. */
 const WARM_UP_SEC = 3;
 const UPDATE_INTERVAL_FRAMES = 12;
 /** The confidence needed to lock at sensitivities 0 and 1. */
-const STRICT_CONFIDENCE = 0.27;
-const LENIENT_CONFIDENCE = 0.12;
+const STRICT_CONFIDENCE = 0.25;
+const LENIENT_CONFIDENCE = 0.1;
 /** A lock holds down to this fraction of the confidence that starts it. */
 const RELEASE_RATIO = 0.6;
-/** The music has stopped if its latest beats have this little of the comb's strength. */
-const RECENT_BEAT_COUNT = 4;
-const MIN_RECENT_STRENGTH_RATIO = 0.1;
+const MIN_LOCK_PATTERN_MATCH = 0.25;
+/** A pattern match below this fraction of the confidence means that the rhythm has ended. */
+const MIN_MATCH_TO_CONFIDENCE_RATIO = 0.35;
 
 /** Beats fall at `beatFrame` plus any multiple of `periodFrames`. */
 export interface BeatGrid {
@@ -20,7 +20,16 @@ export interface BeatGrid {
   periodFrames: number;
 }
 
-/** Fits a beat grid to the onset strengths, while they are periodic enough. */
+function computeMinConfidence(sensitivity: number, isLocked: boolean): number {
+  const lockConfidence =
+    STRICT_CONFIDENCE * (LENIENT_CONFIDENCE / STRICT_CONFIDENCE) ** sensitivity;
+  return isLocked ? RELEASE_RATIO * lockConfidence : lockConfidence;
+}
+
+/**
+ * Returns a function that takes each frame's onset strength and gives the beat
+ * grid, or null while the onsets are not periodic enough.
+ */
 export function createBeatGridEstimator(frameRateHz: number) {
   const periodEstimator = createPeriodEstimator(frameRateHz);
   /** Newest first. */
@@ -31,30 +40,24 @@ export function createBeatGridEstimator(frameRateHz: number) {
     const {periodFrames, confidence} = periodEstimator.estimatePeriod(
       grid && grid.periodFrames,
     );
-    const lockConfidence =
-      STRICT_CONFIDENCE *
-      (LENIENT_CONFIDENCE / STRICT_CONFIDENCE) ** sensitivity;
-    if (confidence < lockConfidence * (grid ? RELEASE_RATIO : 1)) {
+    if (confidence < computeMinConfidence(sensitivity, grid !== null)) {
       return null;
     }
-    const ageFrames = findBeatAgeFrames(
-      strengths,
-      periodFrames,
+    const comb = createBeatComb(strengths, periodFrames);
+    const patternMatch = comb.computePatternMatch();
+    if (patternMatch < MIN_MATCH_TO_CONFIDENCE_RATIO * confidence) {
+      periodEstimator.discountEvidence();
+      return null;
+    }
+    if (grid === null && patternMatch < MIN_LOCK_PATTERN_MATCH) {
+      return null;
+    }
+    const ageFrames = comb.findBeatAgeFrames(
       grid && frameCount - grid.beatFrame,
     );
-    const isPlaying =
-      computeCombStrength(
-        strengths,
-        periodFrames,
-        ageFrames,
-        RECENT_BEAT_COUNT,
-      ) >
-      MIN_RECENT_STRENGTH_RATIO *
-        computeCombStrength(strengths, periodFrames, ageFrames);
-    return isPlaying ? {beatFrame: frameCount - ageFrames, periodFrames} : null;
+    return {beatFrame: frameCount - ageFrames, periodFrames};
   }
 
-  /** Adds the strength of frame number `frameCount`. Returns null while unlocked. */
   return function updateGrid(
     strength: number,
     frameCount: number,

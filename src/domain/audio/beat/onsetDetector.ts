@@ -1,5 +1,6 @@
 import {createFrameSplitter} from '../../dsp/frameSplitter';
-import {createPowerSpectrum} from '../../dsp/powerSpectrum';
+import {computeMean, createPowerSpectrum} from '../../dsp/powerSpectrum';
+import {createBandFlux} from './bandFlux';
 
 const DECIMATION_FACTOR = 4;
 /** In decimated samples: a 46 ms frame every 23 ms at 44.1 kHz. */
@@ -9,43 +10,8 @@ const HOP_SIZE = 256;
 export const ONSET_HOP_SIZE = HOP_SIZE * DECIMATION_FACTOR;
 /** Seven bands of about an octave, from 43 Hz to 5.5 kHz at 44.1 kHz. */
 const BAND_EDGE_BINS = [2, 6, 12, 24, 48, 96, 192, 256];
-/** Time constant of each band's mean and variance: about 1.5 s. */
-const AVERAGING_FRAME_COUNT = 64;
-
-/**
- * Returns a function that gives the spectral flux of bins `startBin` up to
- * `endBin` as a z-score, so that neither the input level nor the room's
- * frequency response decides how much a band counts.
- */
-function createBandFlux(startBin: number, endBin: number) {
-  let previousMagnitudes = new Float64Array(endBin);
-  let olderMagnitudes = new Float64Array(endBin);
-  let frameCount = 0;
-  let mean = 0;
-  let variance = 0;
-
-  return function computeBandFlux(powers: Float64Array): number {
-    // Adjacent frames overlap, so the rise is measured across two hops.
-    const magnitudes = olderMagnitudes;
-    let flux = 0;
-    for (let bin = startBin; bin < endBin; bin++) {
-      const magnitude = Math.sqrt(powers[bin]);
-      const rise = magnitude - magnitudes[bin];
-      if (rise > 0) {
-        flux += rise;
-      }
-      magnitudes[bin] = magnitude;
-    }
-    olderMagnitudes = previousMagnitudes;
-    previousMagnitudes = magnitudes;
-
-    frameCount += 1;
-    const weight = 1 / Math.min(frameCount, AVERAGING_FRAME_COUNT);
-    mean += weight * (flux - mean);
-    variance += weight * ((flux - mean) ** 2 - variance);
-    return variance > 0 ? (flux - mean) / Math.sqrt(variance) : 0;
-  };
-}
+/** The bands of noise are independent; those of music add up to more. */
+export const NOISE_STRENGTH_VARIANCE = BAND_EDGE_BINS.length - 1;
 
 /**
  * Returns a function that accepts PCM chunks of any size and reports one onset
@@ -67,8 +33,12 @@ export function createOnsetDetector(onStrength: (strength: number) => void) {
         hop[start] + hop[start + 1] + hop[start + 2] + hop[start + 3];
     }
     const powers = computePowers(frame);
+    const totalPower = computeMean(powers) * powers.length;
     onStrength(
-      bands.reduce((sum, computeBandFlux) => sum + computeBandFlux(powers), 0),
+      bands.reduce(
+        (sum, computeBandFlux) => sum + computeBandFlux(powers, totalPower),
+        0,
+      ),
     );
   });
 }

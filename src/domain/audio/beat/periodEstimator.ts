@@ -1,15 +1,15 @@
-import {interpolateAt} from './interpolateAt';
+import {interpolateValue} from './interpolateValue';
+import {NOISE_STRENGTH_VARIANCE} from './onsetDetector';
 
 const MIN_TEMPO_BPM = 75;
-const MAX_TEMPO_BPM = 200;
+const MAX_TEMPO_BPM = 201;
 /** The ratio of adjacent candidate tempos. */
 const TEMPO_STEP_RATIO = 1.003;
-/** A log-normal prior chooses between a tempo, its half and its double. */
+/** A log-normal prior, one octave wide, chooses between a tempo and its double. */
 const PRIOR_CENTER_BPM = 135;
-const PRIOR_WIDTH_OCTAVES = 1.25;
-/** A rhythm repeats after a beat, half a bar and a bar. */
-const PERIOD_MULTIPLES = [1, 2, 4];
+const BEATS_PER_BAR = 4;
 const CORRELATION_TIME_CONSTANT_SEC = 6;
+const DISCOUNT_FACTOR = 0.7;
 /** Periods within this fraction of the locked one get `CONTINUITY_GAIN`. */
 const CONTINUITY_TOLERANCE = 0.04;
 const CONTINUITY_GAIN = 1.15;
@@ -20,13 +20,13 @@ interface PeriodEstimate {
   confidence: number;
 }
 
+/** Returns the candidates, longest period first. */
 function createCandidates(frameRateHz: number) {
   const candidates = [];
   for (let bpm = MIN_TEMPO_BPM; bpm <= MAX_TEMPO_BPM; bpm *= TEMPO_STEP_RATIO) {
-    const distance = Math.log2(bpm / PRIOR_CENTER_BPM) / PRIOR_WIDTH_OCTAVES;
     candidates.push({
       periodFrames: (60 * frameRateHz) / bpm,
-      prior: Math.exp(-(distance ** 2) / 2),
+      prior: Math.exp(-(Math.log2(bpm / PRIOR_CENTER_BPM) ** 2) / 2),
     });
   }
   return candidates;
@@ -35,20 +35,26 @@ function createCandidates(frameRateHz: number) {
 /** Finds the beat period in a running autocorrelation of the onset strength. */
 export function createPeriodEstimator(frameRateHz: number) {
   const candidates = createCandidates(frameRateHz);
-  const maxLag = candidates[0].periodFrames * Math.max(...PERIOD_MULTIPLES);
-  const lagCount = Math.ceil(maxLag) + 2;
-  const correlations = new Float64Array(lagCount);
+  const lagCount = Math.ceil(BEATS_PER_BAR * candidates[0].periodFrames) + 2;
   const decay = Math.exp(-1 / (CORRELATION_TIME_CONSTANT_SEC * frameRateHz));
+  /** Onsets weaker than those of noise give little confidence, however regular. */
+  const noiseEnergy = NOISE_STRENGTH_VARIANCE / (1 - decay);
+  const correlations = new Float64Array(lagCount);
+  // Starting as if after noise keeps chance correlations in the first seconds low.
+  correlations[0] = noiseEnergy;
 
-  function computeScore(periodFrames: number): number {
-    let sum = 0;
-    for (let index = 0; index < PERIOD_MULTIPLES.length; index++) {
-      sum += interpolateAt(
-        correlations,
-        PERIOD_MULTIPLES[index] * periodFrames,
-      );
-    }
-    return sum === 0 ? 0 : sum / (PERIOD_MULTIPLES.length * correlations[0]);
+  function scorePeriod(periodFrames: number) {
+    // A rhythm repeats after a beat, half a bar and a bar.
+    const sum =
+      interpolateValue(correlations, periodFrames) +
+      interpolateValue(correlations, (BEATS_PER_BAR / 2) * periodFrames) +
+      interpolateValue(correlations, BEATS_PER_BAR * periodFrames);
+    // Three or five sixteenth notes also repeat, but have no onset half way.
+    const penalty = Math.min(
+      0,
+      interpolateValue(correlations, periodFrames / 2),
+    );
+    return {correlation: sum / 3, score: sum + penalty};
   }
 
   return {
@@ -60,11 +66,18 @@ export function createPeriodEstimator(frameRateHz: number) {
       }
     },
 
+    /** Weakens the evidence for every period, but not the energy at lag 0. */
+    discountEvidence() {
+      for (let lag = 1; lag < lagCount; lag++) {
+        correlations[lag] *= DISCOUNT_FACTOR;
+      }
+    },
+
     estimatePeriod(lockedPeriodFrames: number | null): PeriodEstimate {
-      let best = {periodFrames: 0, score: 0, weightedScore: -Infinity};
-      let scoreSum = 0;
+      let best = {periodFrames: 0, correlation: 0, weightedScore: -Infinity};
+      let correlationSum = 0;
       for (const {periodFrames, prior} of candidates) {
-        const score = computeScore(periodFrames);
+        const {correlation, score} = scorePeriod(periodFrames);
         const isContinuous =
           lockedPeriodFrames !== null &&
           Math.abs(periodFrames / lockedPeriodFrames - 1) <
@@ -72,13 +85,14 @@ export function createPeriodEstimator(frameRateHz: number) {
         const weightedScore =
           score * prior * (isContinuous ? CONTINUITY_GAIN : 1);
         if (weightedScore > best.weightedScore) {
-          best = {periodFrames, score, weightedScore};
+          best = {periodFrames, correlation, weightedScore};
         }
-        scoreSum += score;
+        correlationSum += correlation;
       }
+      const prominence = best.correlation - correlationSum / candidates.length;
       return {
         periodFrames: best.periodFrames,
-        confidence: best.score - scoreSum / candidates.length,
+        confidence: prominence / Math.max(correlations[0], noiseEnergy),
       };
     },
   };

@@ -1,5 +1,8 @@
 /** Evaluates the parabola through the three values nearest to `position`. */
-export function interpolateAt(values: Float64Array, position: number): number {
+export function interpolateValue(
+  values: Float64Array,
+  position: number,
+): number {
   const index = Math.max(1, Math.round(position));
   const offset = position - index;
   const previous = values[index - 1];

@@ -1,0 +1,68 @@
+/** About 0.4 s: a swell of noise, such as applause, is part of the mean. */
+const MEAN_FRAME_COUNT = 16;
+/** About 3 s, after which a loud passage no longer masks a quiet one. */
+const VARIANCE_FRAME_COUNT = 128;
+/**
+ * The flux of noise has a variance of about 0.25 of the band's power. This floor
+ * keeps the ripple of a steadier sound, such as mains hum, from being amplified.
+ */
+const MIN_VARIANCE_RATIO = 0.1;
+/** A band this far below the whole spectrum may hold only leakage. */
+const LEAKAGE_POWER_RATIO = 1e-4;
+
+/** Returns a function that gives each value's running z-score. */
+function createStandardizer() {
+  const squaredDeviations = new Float64Array(VARIANCE_FRAME_COUNT);
+  let squareSum = 0;
+  let mean = 0;
+  let frameCount = 0;
+
+  return function standardizeValue(value: number, minVariance: number): number {
+    frameCount += 1;
+    mean += (value - mean) / Math.min(frameCount, MEAN_FRAME_COUNT);
+    const deviation = value - mean;
+    const index = frameCount % VARIANCE_FRAME_COUNT;
+    squareSum += deviation * deviation - squaredDeviations[index];
+    squaredDeviations[index] = deviation * deviation;
+
+    const variance = squareSum / Math.min(frameCount, VARIANCE_FRAME_COUNT);
+    // Only digital silence has a `minVariance` of 0.
+    return minVariance > 0
+      ? deviation / Math.sqrt(Math.max(variance, minVariance))
+      : 0;
+  };
+}
+
+/**
+ * Returns a function that gives the spectral flux of bins `startBin` up to
+ * `endBin` as a z-score, so that neither the input level nor the room's
+ * frequency response decides how much a band counts.
+ */
+export function createBandFlux(startBin: number, endBin: number) {
+  const standardizeValue = createStandardizer();
+  let previousMagnitudes = new Float64Array(endBin);
+  let olderMagnitudes = new Float64Array(endBin);
+
+  return function computeBandFlux(
+    powers: Float64Array,
+    totalPower: number,
+  ): number {
+    // Adjacent frames overlap, so the rise is measured across two hops.
+    const magnitudes = olderMagnitudes;
+    let flux = 0;
+    let bandPower = LEAKAGE_POWER_RATIO * totalPower;
+    for (let bin = startBin; bin < endBin; bin++) {
+      const power = powers[bin];
+      const magnitude = Math.sqrt(power);
+      const rise = magnitude - magnitudes[bin];
+      if (rise > 0) {
+        flux += rise;
+      }
+      magnitudes[bin] = magnitude;
+      bandPower += power;
+    }
+    olderMagnitudes = previousMagnitudes;
+    previousMagnitudes = magnitudes;
+    return standardizeValue(flux, MIN_VARIANCE_RATIO * bandPower);
+  };
+}
