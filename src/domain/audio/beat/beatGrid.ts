@@ -1,10 +1,14 @@
-import {createBeatComb} from './beatComb';
+import {CHANGE_DELAY_FRAMES} from './bandChange';
+import {computePatternMatch, findBeatAgeFrames} from './beatComb';
+import type {OnsetFrame} from './onsetDetector';
 import {createPeriodEstimator} from './periodEstimator';
 
 const HISTORY_SEC = 12;
 /** About one bar at the slowest tempo. */
 const WARM_UP_SEC = 3;
 const UPDATE_INTERVAL_FRAMES = 12;
+/** Gives note changes about the same variance as onset strengths. */
+const NOTE_CHANGE_WEIGHT = 3;
 /** The confidence needed to lock at sensitivities 0 and 1. */
 const STRICT_CONFIDENCE = 0.25;
 const LENIENT_CONFIDENCE = 0.1;
@@ -27,13 +31,15 @@ function computeMinConfidence(sensitivity: number, isLocked: boolean): number {
 }
 
 /**
- * Returns a function that takes each frame's onset strength and gives the beat
- * grid, or null while the onsets are not periodic enough.
+ * Returns a function that takes each onset frame and gives the beat grid, or
+ * null while the onsets are not periodic enough.
  */
 export function createBeatGridEstimator(frameRateHz: number) {
   const periodEstimator = createPeriodEstimator(frameRateHz);
   /** Newest first. */
   const strengths = new Float64Array(Math.round(HISTORY_SEC * frameRateHz));
+  /** Onset strengths plus note changes, which together tell beat from off-beat. */
+  const accents = new Float64Array(strengths.length);
   let grid: BeatGrid | null = null;
 
   function fitGrid(frameCount: number, sensitivity: number): BeatGrid | null {
@@ -43,8 +49,7 @@ export function createBeatGridEstimator(frameRateHz: number) {
     if (confidence < computeMinConfidence(sensitivity, grid !== null)) {
       return null;
     }
-    const comb = createBeatComb(strengths, periodFrames);
-    const patternMatch = comb.computePatternMatch();
+    const patternMatch = computePatternMatch(strengths, periodFrames);
     if (patternMatch < MIN_MATCH_TO_CONFIDENCE_RATIO * confidence) {
       periodEstimator.discountEvidence();
       return null;
@@ -52,19 +57,24 @@ export function createBeatGridEstimator(frameRateHz: number) {
     if (grid === null && patternMatch < MIN_LOCK_PATTERN_MATCH) {
       return null;
     }
-    const ageFrames = comb.findBeatAgeFrames(
+    const ageFrames = findBeatAgeFrames(
+      accents,
+      periodFrames,
       grid && frameCount - grid.beatFrame,
     );
     return {beatFrame: frameCount - ageFrames, periodFrames};
   }
 
   return function updateGrid(
-    strength: number,
+    {strength, noteChange}: OnsetFrame,
     frameCount: number,
     sensitivity: number,
   ): BeatGrid | null {
     strengths.copyWithin(1, 0);
     strengths[0] = strength;
+    accents.copyWithin(1, 0);
+    accents[0] = strength;
+    accents[CHANGE_DELAY_FRAMES] += NOTE_CHANGE_WEIGHT * noteChange;
     periodEstimator.addFrame(strengths);
     if (
       frameCount % UPDATE_INTERVAL_FRAMES === 0 &&

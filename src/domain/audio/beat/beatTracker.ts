@@ -49,9 +49,9 @@ export function createBeatTracker({
     }
   }
 
-  const detectOnsets = createOnsetDetector(strength => {
+  const detectOnsets = createOnsetDetector(frame => {
     frameCount += 1;
-    grid = updateGrid(strength, frameCount, sensitivity);
+    grid = updateGrid(frame, frameCount, sensitivity);
     if (grid !== null) {
       reportDueBeat(grid);
     }

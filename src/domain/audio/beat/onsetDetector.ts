@@ -1,5 +1,6 @@
 import {createFrameSplitter} from '../../dsp/frameSplitter';
 import {computeMean, createPowerSpectrum} from '../../dsp/powerSpectrum';
+import {createBandChange} from './bandChange';
 import {createBandFlux} from './bandFlux';
 
 const DECIMATION_FACTOR = 4;
@@ -9,36 +10,57 @@ const HOP_SIZE = 256;
 /** Input samples between two onset strengths. */
 export const ONSET_HOP_SIZE = HOP_SIZE * DECIMATION_FACTOR;
 /** Seven bands of about an octave, from 43 Hz to 5.5 kHz at 44.1 kHz. */
-const BAND_EDGE_BINS = [2, 6, 12, 24, 48, 96, 192, 256];
+const FLUX_EDGE_BINS = [2, 6, 12, 24, 48, 96, 192, 256];
+/** Bass up to 260 Hz, and chords up to 2 kHz. */
+const CHANGE_EDGE_BINS = [2, 12, 96];
 /** The bands of noise are independent; those of music add up to more. */
-export const NOISE_STRENGTH_VARIANCE = BAND_EDGE_BINS.length - 1;
+export const NOISE_STRENGTH_VARIANCE = FLUX_EDGE_BINS.length - 1;
+
+export interface OnsetFrame {
+  /** How sharply the spectrum rose. The mean is about 0. */
+  strength: number;
+  /** How much the notes changed `CHANGE_DELAY_FRAMES` earlier. The mean is about 0. */
+  noteChange: number;
+}
+
+function createBands<Band>(
+  edgeBins: number[],
+  createBand: (startBin: number, endBin: number) => Band,
+): Band[] {
+  return edgeBins
+    .slice(1)
+    .map((endBin, index) => createBand(edgeBins[index], endBin));
+}
 
 /**
- * Returns a function that accepts PCM chunks of any size and reports one onset
- * strength per `ONSET_HOP_SIZE` samples. The strength has a mean of about 0.
+ * Returns a function that accepts PCM chunks of any size and calls `onFrame`
+ * once per `ONSET_HOP_SIZE` samples.
  */
-export function createOnsetDetector(onStrength: (strength: number) => void) {
+export function createOnsetDetector(onFrame: (frame: OnsetFrame) => void) {
   const computePowers = createPowerSpectrum(FRAME_SIZE);
-  const frame = new Int32Array(FRAME_SIZE);
-  const bands = BAND_EDGE_BINS.slice(1).map((endBin, index) =>
-    createBandFlux(BAND_EDGE_BINS[index], endBin),
-  );
+  const samples = new Int32Array(FRAME_SIZE);
+  const fluxBands = createBands(FLUX_EDGE_BINS, createBandFlux);
+  const changeBands = createBands(CHANGE_EDGE_BINS, createBandChange);
 
   return createFrameSplitter(ONSET_HOP_SIZE, ONSET_HOP_SIZE, hop => {
-    frame.copyWithin(0, HOP_SIZE);
+    samples.copyWithin(0, HOP_SIZE);
     // A plain sum aliases the cymbals, whose onsets keep their timing.
     for (let index = 0; index < HOP_SIZE; index++) {
       const start = index * DECIMATION_FACTOR;
-      frame[FRAME_SIZE - HOP_SIZE + index] =
+      samples[FRAME_SIZE - HOP_SIZE + index] =
         hop[start] + hop[start + 1] + hop[start + 2] + hop[start + 3];
     }
-    const powers = computePowers(frame);
+    const powers = computePowers(samples);
     const totalPower = computeMean(powers) * powers.length;
-    onStrength(
-      bands.reduce(
-        (sum, computeBandFlux) => sum + computeBandFlux(powers, totalPower),
+    onFrame({
+      strength: fluxBands.reduce(
+        (sum, computeFlux) => sum + computeFlux(powers, totalPower),
         0,
       ),
-    );
+      noteChange: changeBands.reduce(
+        (sum, computeChange) => sum + computeChange(powers),
+        0,
+      ),
+    });
   });
 }

@@ -6,7 +6,7 @@ const MAX_TEMPO_BPM = 201;
 /** The ratio of adjacent candidate tempos. */
 const TEMPO_STEP_RATIO = 1.003;
 /** A log-normal prior, one octave wide, chooses between a tempo and its double. */
-const PRIOR_CENTER_BPM = 135;
+const PRIOR_CENTER_BPM = 140;
 const BEATS_PER_BAR = 4;
 const CORRELATION_TIME_CONSTANT_SEC = 6;
 const DISCOUNT_FACTOR = 0.7;
