@@ -3,9 +3,11 @@ import {StyleSheet, TextInput, View} from 'react-native';
 import {MAX_STROBE_HZ, MIN_STROBE_HZ} from '../../domain/light/strobe';
 import type {TypedStrobeRate} from '../../hooks/useTypedStrobeRate';
 import {useTheme} from '../../theme/ThemeContext';
-import {fontFamily, radius, sizes, spacing} from '../../theme/tokens';
+import {fontFamily, radius, sizes} from '../../theme/tokens';
 import {Slider} from '../common/Slider';
 import {Text} from '../common/Text';
+import {SliderScale} from './SliderScale';
+import {StrobeHeader} from './StrobeHeader';
 import {StrobeWaveform} from './StrobeWaveform';
 
 interface StrobeRateControlsProps {
@@ -19,7 +21,7 @@ export function StrobeRateControls({rate, actions}: StrobeRateControlsProps) {
 
   return (
     <>
-      <View style={styles.header}>
+      <StrobeHeader actions={actions}>
         <View style={styles.field}>
           <TextInput
             aria-label="Flashes a second"
@@ -40,8 +42,7 @@ export function StrobeRateControls({rate, actions}: StrobeRateControlsProps) {
           />
           <Text tone="supporting">Hz</Text>
         </View>
-        {actions}
-      </View>
+      </StrobeHeader>
       <StrobeWaveform frequencyHz={rate.frequencyHz} />
       <Slider
         label="Strobe rate"
@@ -53,14 +54,10 @@ export function StrobeRateControls({rate, actions}: StrobeRateControlsProps) {
         onChange={rate.changeFrequency}
       />
       {rate.message === null ? (
-        <View aria-hidden style={styles.scale}>
-          <Text variant="supporting" tone="supporting">
-            {MIN_STROBE_HZ} Hz
-          </Text>
-          <Text variant="supporting" tone="supporting">
-            {MAX_STROBE_HZ} Hz
-          </Text>
-        </View>
+        <SliderScale
+          minLabel={`${MIN_STROBE_HZ} Hz`}
+          maxLabel={`${MAX_STROBE_HZ} Hz`}
+        />
       ) : (
         <Text
           role="alert"
@@ -75,13 +72,6 @@ export function StrobeRateControls({rate, actions}: StrobeRateControlsProps) {
 }
 
 const styles = StyleSheet.create({
-  header: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    gap: spacing.sm,
-    marginBottom: spacing.md,
-  },
   field: {flexGrow: 1, flexDirection: 'row', alignItems: 'center', gap: 6},
   input: {
     width: 64,
@@ -93,5 +83,4 @@ const styles = StyleSheet.create({
     fontWeight: '600',
     textAlign: 'center',
   },
-  scale: {flexDirection: 'row', justifyContent: 'space-between'},
 });

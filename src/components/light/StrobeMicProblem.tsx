@@ -1,0 +1,51 @@
+import {StyleSheet, View} from 'react-native';
+import type {MicProblem} from '../../hooks/useMicStream';
+import {useTheme} from '../../theme/ThemeContext';
+import {radius, spacing} from '../../theme/tokens';
+import {MIC_PROBLEM_LABELS} from '../audio/micProblemLabels';
+import {Text} from '../common/Text';
+import {TextButton} from '../common/TextButton';
+
+const EXPLANATIONS: Record<MicProblem, string> = {
+  denied: 'Candela listens for the beat. Nothing is recorded.',
+  blocked: 'Allow it to flash in time with the music.',
+  unavailable: 'Turn Music off to flash at a set rate.',
+  interrupted: 'Flashing resumes when it is free.',
+};
+
+interface StrobeMicProblemProps {
+  problem: MicProblem;
+  onRecover(): void;
+}
+
+export function StrobeMicProblem({problem, onRecover}: StrobeMicProblemProps) {
+  const {colors} = useTheme();
+  const {title, actionLabel} = MIC_PROBLEM_LABELS[problem];
+
+  return (
+    <View style={[styles.panel, {backgroundColor: colors.control}]}>
+      <View accessible style={styles.text}>
+        <Text variant="bodyStrong" aria-live="polite">
+          {title}
+        </Text>
+        <Text variant="supporting" tone="supporting">
+          {EXPLANATIONS[problem]}
+        </Text>
+      </View>
+      <TextButton label={actionLabel} onPress={onRecover} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.xs,
+    borderRadius: radius.control,
+  },
+  text: {flex: 1},
+});
