@@ -1,10 +1,10 @@
 import {createStandardizer} from './standardizer';
 
 /**
- * The flux of noise has a variance of about 0.25 of the band's power. This floor
+ * The variance of the flux of noise, relative to the band's power. As a floor, it
  * keeps the ripple of a steadier sound, such as mains hum, from being amplified.
  */
-const MIN_VARIANCE_RATIO = 0.1;
+const MIN_VARIANCE_RATIO = 0.25;
 /** A band this far below the whole spectrum may hold only leakage. */
 const LEAKAGE_POWER_RATIO = 1e-4;
 

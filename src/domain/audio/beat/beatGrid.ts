@@ -10,13 +10,13 @@ const UPDATE_INTERVAL_FRAMES = 12;
 /** Gives note changes about the same variance as onset strengths. */
 const NOTE_CHANGE_WEIGHT = 3;
 /** The confidence needed to lock at sensitivities 0 and 1. */
-const STRICT_CONFIDENCE = 0.25;
-const LENIENT_CONFIDENCE = 0.1;
+const STRICT_CONFIDENCE = 0.2;
+const LENIENT_CONFIDENCE = 0.08;
 /** A lock holds down to this fraction of the confidence that starts it. */
 const RELEASE_RATIO = 0.6;
 const MIN_LOCK_PATTERN_MATCH = 0.25;
 /** A pattern match below this fraction of the confidence means that the rhythm has ended. */
-const MIN_MATCH_TO_CONFIDENCE_RATIO = 0.35;
+const MIN_MATCH_TO_CONFIDENCE_RATIO = 0.4;
 
 /** Beats fall at `beatFrame` plus any multiple of `periodFrames`. */
 export interface BeatGrid {

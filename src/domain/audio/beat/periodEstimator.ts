@@ -9,6 +9,7 @@ const TEMPO_STEP_RATIO = 1.003;
 const PRIOR_CENTER_BPM = 140;
 const BEATS_PER_BAR = 4;
 const CORRELATION_TIME_CONSTANT_SEC = 6;
+const ENERGY_EXPONENT = 1.5;
 const DISCOUNT_FACTOR = 0.7;
 /** Periods within this fraction of the locked one get `CONTINUITY_GAIN`. */
 const CONTINUITY_TOLERANCE = 0.04;
@@ -16,7 +17,7 @@ const CONTINUITY_GAIN = 1.15;
 
 interface PeriodEstimate {
   periodFrames: number;
-  /** The period's correlation above that of the average candidate: 0 to about 1. */
+  /** The period's correlation above the average candidate's: 0.1 is faint, 0.4 clear. */
   confidence: number;
 }
 
@@ -37,7 +38,6 @@ export function createPeriodEstimator(frameRateHz: number) {
   const candidates = createCandidates(frameRateHz);
   const lagCount = Math.ceil(BEATS_PER_BAR * candidates[0].periodFrames) + 2;
   const decay = Math.exp(-1 / (CORRELATION_TIME_CONSTANT_SEC * frameRateHz));
-  /** Onsets weaker than those of noise give little confidence, however regular. */
   const noiseEnergy = NOISE_STRENGTH_VARIANCE / (1 - decay);
   const correlations = new Float64Array(lagCount);
   // Starting as if after noise keeps chance correlations in the first seconds low.
@@ -55,6 +55,16 @@ export function createPeriodEstimator(frameRateHz: number) {
       interpolateValue(correlations, periodFrames / 2),
     );
     return {correlation: sum / 3, score: sum + penalty};
+  }
+
+  /**
+   * Onsets weaker than those of noise, such as the ripple of a hum, are not scaled
+   * up. Strong ones, such as syllables, are few and align by chance, so they are
+   * scaled down by more than their energy.
+   */
+  function computeConfidence(prominence: number): number {
+    const energyRatio = Math.max(1, correlations[0] / noiseEnergy);
+    return prominence / (noiseEnergy * energyRatio ** ENERGY_EXPONENT);
   }
 
   return {
@@ -92,7 +102,7 @@ export function createPeriodEstimator(frameRateHz: number) {
       const prominence = best.correlation - correlationSum / candidates.length;
       return {
         periodFrames: best.periodFrames,
-        confidence: prominence / Math.max(correlations[0], noiseEnergy),
+        confidence: computeConfidence(prominence),
       };
     },
   };
