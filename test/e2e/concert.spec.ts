@@ -37,6 +37,8 @@ test('Acceptance 6: a swipe deletes a saved favourite, and Undo restores it', as
   await app.pressButton('Save favourite');
   await app.pressButton('View');
   const row = app.getControl('button', 'Load GO TEAM');
+  // Waits for the row's layout, from which the swipe takes its distance.
+  await row.hover();
 
   await app.dragAcross(row, 0.8, 0.2);
   await expect(app.phone.getByText(EMPTY_MESSAGE)).toBeVisible();

@@ -1,8 +1,10 @@
-import type {ReactNode} from 'react';
+import {useState, type ReactNode} from 'react';
 import {StyleSheet, View, type StyleProp, type ViewStyle} from 'react-native';
-import {Pressable} from 'react-native-gesture-handler';
+import {GestureDetector, useTapGesture} from 'react-native-gesture-handler';
 import {useStores} from '../../../hooks/useStores';
 
+const MAX_TAP_DISTANCE = 10;
+const MAX_TAP_DURATION_MS = 3000;
 const ACCESSIBILITY_ACTIONS = [
   {name: 'activate'},
   {name: 'delete', label: 'Delete'},
@@ -19,30 +21,34 @@ interface RowButtonProps {
 }
 
 /**
- * A button inside a swipeable row. Gesture Handler's Pressable yields to the swipe,
- * but has no custom accessibility actions on iOS, so an inner view holds them.
+ * A button inside a swipeable row: a tap gesture, which the swipe cancels.
+ * Gesture Handler's own Pressable drops custom accessibility actions on iOS.
  */
 export function RowButton({
   label,
   hint,
   onPress,
   onDelete,
-  ...viewProps
+  style,
+  children,
 }: RowButtonProps) {
   const {haptics} = useStores().services;
+  const [isPressed, setIsPressed] = useState(false);
+  const tap = useTapGesture({
+    disableReanimated: true,
+    maxDistance: MAX_TAP_DISTANCE,
+    maxDuration: MAX_TAP_DURATION_MS,
+    onBegin: () => setIsPressed(true),
+    onActivate: () => {
+      onPress();
+      haptics.playTick();
+    },
+    onFinalize: () => setIsPressed(false),
+  });
 
   return (
-    <Pressable
-      accessible={false}
-      role="none"
-      onPress={() => {
-        onPress();
-        haptics.playTick();
-      }}
-      style={({pressed}) => pressed && styles.pressed}
-    >
+    <GestureDetector gesture={tap} touchAction="pan-y">
       <View
-        {...viewProps}
         accessible
         role="button"
         aria-label={label}
@@ -51,8 +57,11 @@ export function RowButton({
         onAccessibilityAction={({nativeEvent}) =>
           nativeEvent.actionName === 'delete' ? onDelete() : onPress()
         }
-      />
-    </Pressable>
+        style={[style, isPressed && styles.pressed]}
+      >
+        {children}
+      </View>
+    </GestureDetector>
   );
 }
 
