@@ -34,6 +34,7 @@ export function createTone(frequencyHz: number, amplitudes = [1]): AudioSignal {
 /** A kick on every beat, a snare on every second one and eighth-note hi-hats. */
 export function createDrumLoop(tempoBpm: number): AudioSignal {
   const beatSec = 60 / tempoBpm;
+  // The integral of the squared signal over one beat, which sets the RMS to 1.
   const energyPerBeat = 0.0195;
   const gain = Math.sqrt(beatSec / energyPerBeat);
 

@@ -79,7 +79,7 @@ it('starts flat and switches to A-weighting', async () => {
   await selectOption('A-weighted');
 
   expectLevel('approximately 81.2 dBA');
-  expect(screen.getByText('dBA, approximate')).toBeOnTheScreen();
+  expect(screen.getByText('dBA approximate')).toBeOnTheScreen();
 });
 
 it('keeps the calibration and the weighting after a restart', async () => {

@@ -2,6 +2,7 @@ import {StyleSheet, View} from 'react-native';
 import type {SoundReading} from '../../domain/audio/soundMeter';
 import {formatNumber} from '../../domain/text/formatNumber';
 import {useSpringValue} from '../../hooks/useSpringValue';
+import {spacing} from '../../theme/tokens';
 import {Text} from '../common/Text';
 import {convertDialLength} from '../tools/DialCanvas';
 import {DialFrame} from '../tools/DialFrame';
@@ -44,8 +45,8 @@ export function SoundGauge({size, reading}: SoundGaugeProps) {
         >
           {levelText}
         </Text>
-        <Text variant="supporting" tone="supporting">
-          {unit}, approximate
+        <Text variant="supporting" tone="supporting" isCentered>
+          {`${unit}\napproximate`}
         </Text>
       </View>
     </DialFrame>
@@ -53,5 +54,5 @@ export function SoundGauge({size, reading}: SoundGaugeProps) {
 }
 
 const styles = StyleSheet.create({
-  readout: {alignItems: 'center'},
+  readout: {alignItems: 'center', paddingTop: spacing.md},
 });

@@ -13,7 +13,7 @@ export const ANALYSIS_HOP_SIZE = 3072;
 const HIGHEST_FLOOR_DB = -45;
 const SENSITIVITY_RANGE_DB = 40;
 const DISPLAY_RANGE_DB = 60;
-/** A sound closer to the floor than this has no note and no dominant frequency. */
+/** The note and the dominant frequency show once a band is this far above the floor. */
 const GATE_MARGIN_DB = 6;
 
 export interface AnalysisReading {
@@ -68,15 +68,14 @@ export function createAudioAnalysis(
     },
 
     getReading(): AnalysisReading {
-      const {levelsDb, peaksDb, dominant} = stages.spectrum.getSpectrum();
+      const {levelsDb, peaksDb, dominantHz} = stages.spectrum.getSpectrum();
       const floorDb = HIGHEST_FLOOR_DB - sensitivity * SENSITIVITY_RANGE_DB;
       const computeHeight = (levelDb: number) =>
         clamp((levelDb - floorDb) / DISPLAY_RANGE_DB, 0, 1);
-      const isAboveGate =
-        dominant !== null && dominant.levelDb >= floorDb + GATE_MARGIN_DB;
+      const isAboveGate = Math.max(...levelsDb) >= floorDb + GATE_MARGIN_DB;
       return {
         pitchHz: isAboveGate ? stages.pitch.getPitchHz() : null,
-        dominantHz: isAboveGate ? dominant.frequencyHz : null,
+        dominantHz: isAboveGate ? dominantHz : null,
         barHeights: levelsDb.map(computeHeight),
         peakHeights: peaksDb.map(computeHeight),
         tempoBpm,

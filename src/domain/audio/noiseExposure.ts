@@ -32,7 +32,7 @@ function formatCount(count: number, unit: string): string {
   return `${count} ${unit}${count === 1 ? '' : 's'}`;
 }
 
-/** Rounds down, because the duration is a limit. */
+/** Rounds down, to one second at least, because the duration is a limit. */
 export function formatExposure(durationMs: number): string {
   if (durationMs >= HOUR_MS) {
     return formatCount(Math.floor((2 * durationMs) / HOUR_MS) / 2, 'hour');

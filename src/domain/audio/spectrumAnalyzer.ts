@@ -55,7 +55,7 @@ export function createSpectrumAnalyzer(
     peakDb: -Infinity,
     peakAgeSec: 0,
   }));
-  let dominant: {frequencyHz: number; levelDb: number} | null = null;
+  let dominantHz: number | null = null;
 
   function updateBand(band: (typeof bands)[number], powers: Float64Array) {
     const meanSquare =
@@ -77,11 +77,11 @@ export function createSpectrumAnalyzer(
   function addFrame(frame: Int16Array) {
     const powers = computePowers(frame);
     bands.forEach(band => updateBand(band, powers));
-    const peak = findSpectralPeak(powers, Math.round(bands[0].startBin));
-    dominant = peak && {
-      frequencyHz: peak.position * binWidthHz,
-      levelDb: convertToRelativeDb(peak.value, referenceRms),
-    };
+    const peak = findSpectralPeak(
+      powers.subarray(0, Math.ceil(MAX_FREQUENCY_HZ / binWidthHz)),
+      Math.round(MIN_FREQUENCY_HZ / binWidthHz),
+    );
+    dominantHz = peak && peak.position * binWidthHz;
   }
 
   return {
@@ -89,7 +89,7 @@ export function createSpectrumAnalyzer(
     getSpectrum: () => ({
       levelsDb: bands.map(band => band.levelDb),
       peaksDb: bands.map(band => band.peakDb),
-      dominant,
+      dominantHz,
     }),
   };
 }

@@ -18,13 +18,22 @@ function analyzeSound(...chunks: Int16Array[]) {
 it.each([50, 441.5, 1000, 7040, 16_000])(
   'finds a dominant frequency of %d Hz within 0.5 Hz',
   frequencyHz => {
-    const {dominant} = analyzeSound(
+    const {dominantHz} = analyzeSound(
       recordSound(createTone(frequencyHz), 80, 100),
     );
 
-    expect(dominant.frequencyHz).toBeCloseTo(frequencyHz, 0);
+    expect(dominantHz).toBeCloseTo(frequencyHz, 0);
   },
 );
+
+it('ignores a stronger tone above the last band', () => {
+  const signal = createTone(10_000, [1, 5]);
+
+  expect(analyzeSound(recordSound(signal, 80, 100)).dominantHz).toBeCloseTo(
+    10_000,
+    0,
+  );
+});
 
 it('puts the level of a tone in its band alone', () => {
   const {levelsDb} = analyzeSound(BAND_TONE);
