@@ -22,8 +22,9 @@ const MIN_ADJACENT_CORRELATION = 0.85;
  * harmonics with 2% of the energy are then enough to select the lower octave.
  */
 const PERIOD_PEAK_RATIO = 0.96;
-/** Decimation flattens narrow peaks, so every peak from this fraction is refined. */
+/** Decimation flattens narrow peaks, so the earliest ones above this are refined too. */
 const CANDIDATE_PEAK_RATIO = 0.75;
+const EARLY_CANDIDATE_COUNT = 2;
 /** Short periods are measured over about this lag, which divides their error. */
 const MEASUREMENT_LAG = 256;
 
@@ -93,12 +94,16 @@ function selectPeriod(frame: Int32Array, coarsePeaks: Peak[]): number | null {
   if (highestValue < MIN_CORRELATION) {
     return null;
   }
-  for (const {position, value} of coarsePeaks) {
-    if (value >= CANDIDATE_PEAK_RATIO * highestValue) {
-      const peak = refinePeak(frame, position * DECIMATION_FACTOR);
-      if (peak.value >= PERIOD_PEAK_RATIO * highestValue) {
-        return measurePeriod(frame, peak.position);
-      }
+  const threshold = PERIOD_PEAK_RATIO * highestValue;
+  const candidates = coarsePeaks
+    .filter(({value}) => value >= CANDIDATE_PEAK_RATIO * highestValue)
+    .filter(
+      ({value}, index) => index < EARLY_CANDIDATE_COUNT || value >= threshold,
+    );
+  for (const {position} of candidates) {
+    const peak = refinePeak(frame, position * DECIMATION_FACTOR);
+    if (peak.value >= threshold) {
+      return measurePeriod(frame, peak.position);
     }
   }
   return null;

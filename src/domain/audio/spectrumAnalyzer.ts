@@ -6,9 +6,9 @@ import {
 } from '../dsp/powerSpectrum';
 import {convertToRelativeDb, type AudioFormat} from './blockLevel';
 
-export const SPECTRUM_FRAME_SIZE = 4096;
 export const SPECTRUM_BAND_COUNT = 36;
 
+const FRAME_SIZE = 2048;
 const MIN_FREQUENCY_HZ = 40;
 const MAX_FREQUENCY_HZ = 18_000;
 const OCTAVE_COUNT = Math.log2(MAX_FREQUENCY_HZ / MIN_FREQUENCY_HZ);
@@ -42,8 +42,8 @@ export function createSpectrumAnalyzer(
   {sampleRateHz, referenceRms}: AudioFormat,
   hopSize: number,
 ) {
-  const computePowers = createPowerSpectrum(SPECTRUM_FRAME_SIZE);
-  const binWidthHz = sampleRateHz / SPECTRUM_FRAME_SIZE;
+  const computePowers = createPowerSpectrum(FRAME_SIZE);
+  const binWidthHz = sampleRateHz / FRAME_SIZE;
   const hopSec = hopSize / sampleRateHz;
   const computeEdgeBin = (edgeIndex: number) =>
     (MIN_FREQUENCY_HZ / binWidthHz) *
@@ -85,7 +85,7 @@ export function createSpectrumAnalyzer(
   }
 
   return {
-    addSamples: createFrameSplitter(SPECTRUM_FRAME_SIZE, hopSize, addFrame),
+    addSamples: createFrameSplitter(FRAME_SIZE, hopSize, addFrame),
     getSpectrum: () => ({
       levelsDb: bands.map(band => band.levelDb),
       peaksDb: bands.map(band => band.peakDb),
