@@ -100,8 +100,11 @@ test.describe('in the desktop frame', () => {
       await expect
         .poll(async () => (await getVisibleGlyphs(app)).length)
         .toBeGreaterThan(1);
-      await app.pressButton('Show controls');
-      await app.pressButton('Exit');
+      // Retries if the controls fade between the two presses.
+      await expect(async () => {
+        await app.pressButton('Show controls');
+        await app.getControl('button', 'Exit').click({timeout: 10_000});
+      }).toPass();
     }
   });
 

@@ -77,7 +77,7 @@ for (const [name, concertDraft] of Object.entries(DISPLAYED_BANNERS)) {
   });
 }
 
-for (const scenario of ['screen-reader', 'no-torch', 'permissions-blocked']) {
+for (const scenario of ['no-torch', 'permissions-blocked']) {
   test(`beat sync with ${scenario}`, async ({app}) => {
     await app.open({
       scenario,
@@ -91,3 +91,24 @@ for (const scenario of ['screen-reader', 'no-torch', 'permissions-blocked']) {
     await captureScreen(app, `concert-beat-sync-${scenario}`);
   });
 }
+
+test('preview, then beat sync', async ({app, page}) => {
+  // With a screen reader the controls do not fade between captures.
+  await app.open({
+    scenario: 'screen-reader',
+    stored: {concertDraft: {...templates[8], beatSync: true}},
+  });
+  await page.evaluate(() => window.audio.setState({source: 'silence'}));
+  await app.openTab('Concert');
+  await openDisplay(app, 'Preview');
+  await app.pressButton('Pause');
+  await captureScreen(app, 'concert-preview-paused');
+  await app.pressButton('Exit');
+  await app.pressButton('Play');
+  await captureScreen(app, 'concert-beat-sync-warning');
+  await app.pressButton('I understand');
+  await captureScreen(app, 'concert-beat-sync-listening');
+  await page.evaluate(() => window.audio.setState({source: 'drums'}));
+  await app.phone.getByText(/BPM$/).waitFor();
+  await captureScreen(app, 'concert-beat-sync-locked');
+});
