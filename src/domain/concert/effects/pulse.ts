@@ -1,7 +1,7 @@
 import {getPulseEnvelope, getPulseStartMs, type Beats} from './beats';
 import {easeOut, interpolateRange, type Range} from './easing';
 
-export interface PulseFrame {
+interface PulseFrame {
   textScale: number;
   glowOpacity: number;
   /** The opacity of a white copy of the text, over the letters. */
