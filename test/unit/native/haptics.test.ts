@@ -1,7 +1,10 @@
-import {trigger} from 'react-native-haptic-feedback';
+import {trigger, triggerPattern} from 'react-native-haptic-feedback';
 import {createHaptics} from '../../../src/native/haptics';
 
-jest.mock('react-native-haptic-feedback', () => ({trigger: jest.fn()}));
+jest.mock('react-native-haptic-feedback', () => ({
+  trigger: jest.fn(),
+  triggerPattern: jest.fn(),
+}));
 
 it('leaves a tick subject to the system settings', () => {
   createHaptics().playTick();
@@ -9,10 +12,11 @@ it('leaves a tick subject to the system settings', () => {
   expect(trigger).toHaveBeenLastCalledWith('clockTick');
 });
 
-it('plays an alert in silent mode', () => {
+it('plays an alert as a full-strength pattern, also in silent mode', () => {
   createHaptics().playAlert();
 
-  expect(trigger).toHaveBeenLastCalledWith('notificationError', {
-    ignoreAndroidSystemSettings: true,
-  });
+  expect(triggerPattern).toHaveBeenLastCalledWith(
+    [{type: 'continuous', time: 0, duration: 120, intensity: 1}],
+    {enableVibrateFallback: true, ignoreAndroidSystemSettings: true},
+  );
 });
