@@ -4,6 +4,8 @@ import type {BeepPort} from '../ports/BeepPort';
 
 /** Both native projects bundle it from src/assets/sounds/raw. */
 const BEEP_FILE_NAME = 'beep.wav';
+/** On iOS the library replays a loaded sound at every audio route change. */
+const RELEASE_TIMEOUT_MS = 1000;
 
 function loadBeep(onLoad: (error: unknown) => void): Sound {
   // Evaluating the library calls native code, so launch does not import it.
@@ -19,13 +21,25 @@ function loadBeep(onLoad: (error: unknown) => void): Sound {
 
 export function createBeep(): BeepPort {
   let beep: Sound | null = null;
+  let releaseTimeout: ReturnType<typeof setTimeout> | undefined;
+
+  function releaseBeep() {
+    beep?.release();
+    beep = null;
+  }
+
+  function playLoadedBeep() {
+    beep?.play();
+    clearTimeout(releaseTimeout);
+    releaseTimeout = setTimeout(releaseBeep, RELEASE_TIMEOUT_MS);
+  }
 
   function handleLoad(error: unknown) {
     if (error) {
       console.warn(`Loading ${BEEP_FILE_NAME} failed`, error);
       beep = null;
     } else {
-      beep?.play();
+      playLoadedBeep();
     }
   }
 
@@ -33,8 +47,8 @@ export function createBeep(): BeepPort {
     play() {
       if (beep === null) {
         beep = loadBeep(handleLoad);
-      } else {
-        beep.play();
+      } else if (beep.isLoaded()) {
+        playLoadedBeep();
       }
     },
   };

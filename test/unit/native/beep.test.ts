@@ -2,8 +2,10 @@ import {createBeep} from '../../../src/native/beep';
 import {setPlatform} from '../../helpers/nativeModules';
 
 const play = jest.fn();
+const release = jest.fn();
+const isLoaded = jest.fn();
 const mockSound = Object.assign(
-  jest.fn().mockImplementation(() => ({play})),
+  jest.fn().mockImplementation(() => ({play, release, isLoaded})),
   {MAIN_BUNDLE: 'bundle', setCategory: jest.fn()},
 );
 
@@ -11,10 +13,15 @@ jest.mock('react-native-sound', () => ({default: mockSound}));
 
 function completeLoad(error: Error | null) {
   const [, , onLoad] = mockSound.mock.lastCall;
+  isLoaded.mockReturnValue(error === null);
   onLoad(error);
 }
 
-beforeEach(() => jest.clearAllMocks());
+beforeEach(() => {
+  jest.clearAllMocks();
+  jest.clearAllTimers();
+  isLoaded.mockReturnValue(false);
+});
 
 it('loads nothing before the first beep', () => {
   createBeep();
@@ -41,6 +48,48 @@ it('reuses the loaded file', () => {
     ['beep.wav', 'bundle', expect.any(Function)],
   ]);
   expect(play).toHaveBeenCalledTimes(2);
+});
+
+it('releases the file after 1 s without a beep', () => {
+  createBeep().play();
+  completeLoad(null);
+
+  jest.advanceTimersByTime(1000);
+
+  expect(release).toHaveBeenCalledTimes(1);
+});
+
+it('keeps the file loaded while beeps repeat', () => {
+  const beep = createBeep();
+  beep.play();
+  completeLoad(null);
+
+  jest.advanceTimersByTime(700);
+  beep.play();
+  jest.advanceTimersByTime(700);
+
+  expect(release).not.toHaveBeenCalled();
+});
+
+it('does not release a file that is still loading', () => {
+  const beep = createBeep();
+  beep.play();
+
+  beep.play();
+  jest.advanceTimersByTime(1000);
+
+  expect(release).not.toHaveBeenCalled();
+});
+
+it('loads again after a release', () => {
+  const beep = createBeep();
+  beep.play();
+  completeLoad(null);
+  jest.advanceTimersByTime(1000);
+
+  beep.play();
+
+  expect(mockSound).toHaveBeenCalledTimes(2);
 });
 
 it('loads again after a failure', () => {
