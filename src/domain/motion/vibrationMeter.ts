@@ -26,7 +26,7 @@ interface VibrationAnalysis {
   spectrum: VibrationSpectrum;
 }
 
-export interface VibrationReading {
+interface VibrationReading {
   /** Null until there are enough samples. */
   analysis: VibrationAnalysis | null;
   /** In m/s², without gravity. */

@@ -1,4 +1,4 @@
-export interface PlotFrame {
+interface PlotFrame {
   width: number;
   height: number;
   /** The values at the bottom and top edges; `min` is less than `max`. */
