@@ -6,6 +6,7 @@ import {
   whiteNoise,
   type AudioSignal,
 } from '../fakes/audioSignals';
+import {splitIntoChunks} from './audio';
 
 /** Synthesises `periodSec` of `signal` once and repeats it, which keeps tests fast. */
 export function synthesizeLoop(
@@ -67,9 +68,8 @@ export function trackBeats(
     onBeat: delayMs => beatTimesMs.push(Math.round(timeMs + delayMs)),
   });
   tracker.setSensitivity(sensitivity);
-  for (let start = 0; start < samples.length; start += chunkSize) {
-    const chunk = samples.subarray(start, start + chunkSize);
-    timeMs = (1000 * (start + chunk.length)) / sampleRateHz;
+  for (const chunk of splitIntoChunks(samples, chunkSize)) {
+    timeMs += (1000 * chunk.length) / sampleRateHz;
     tracker.addSamples(chunk);
   }
   return {beatTimesMs, tempoBpm: tracker.getTempoBpm()};

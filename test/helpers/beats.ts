@@ -1,5 +1,6 @@
 import {act} from '@testing-library/react-native';
 import type {FakeMic} from '../fakes/fakeMic';
+import {splitIntoChunks} from './audio';
 import {synthesizeDrums} from './beatSignals';
 
 const CHUNK_MS = 100;
@@ -7,10 +8,10 @@ const CHUNK_MS = 100;
 /** Delivers `samples` in step with the clock, each chunk as it ends. */
 export async function streamPcm(mic: FakeMic, samples: Int16Array) {
   const chunkSize = (mic.sampleRateHz * CHUNK_MS) / 1000;
-  for (let start = 0; start < samples.length; start += chunkSize) {
+  for (const chunk of splitIntoChunks(samples, chunkSize)) {
     await act(async () => {
       jest.advanceTimersByTime(CHUNK_MS);
-      mic.emitSamples(samples.subarray(start, start + chunkSize));
+      mic.emitSamples(chunk);
     });
   }
 }

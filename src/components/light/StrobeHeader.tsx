@@ -24,7 +24,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'flex-end',
     gap: spacing.sm,
-    marginBottom: spacing.md,
   },
   reading: {flexGrow: 1},
 });

@@ -8,7 +8,7 @@ import {TextButton} from '../common/TextButton';
 
 const EXPLANATIONS: Record<MicProblem, string> = {
   denied: 'Candela listens for the beat. Nothing is recorded.',
-  blocked: 'Allow it to flash in time with the music.',
+  blocked: 'Allow access to follow the beat.',
   unavailable: 'Turn Music off to flash at a set rate.',
   interrupted: 'Flashing resumes when it is free.',
 };
@@ -43,6 +43,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
+    marginTop: spacing.md,
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.xs,
     borderRadius: radius.control,

@@ -2,21 +2,19 @@ import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useMusicStrobe} from '../../hooks/useMusicStrobe';
 import {useSetting} from '../../hooks/useSetting';
-import {Slider} from '../common/Slider';
-import {ValueHeader} from '../common/ValueHeader';
+import {PercentSlider} from '../concert/editor/PercentSlider';
 import {SliderScale} from './SliderScale';
 import {StrobeHeader} from './StrobeHeader';
 import {StrobeMicProblem} from './StrobeMicProblem';
 import {StrobeTempo} from './StrobeTempo';
 
 /** The height of the rate's waveform, slider and scale, so switching moves nothing. */
-const BODY_HEIGHT = 92;
+const BODY_HEIGHT = 104;
 
 /** Runs the music strobe. The Light tab stays mounted behind the other tabs. */
 export function StrobeMusicControls({actions}: {actions: ReactNode}) {
   const [sensitivity, setSensitivity] = useSetting('strobeSensitivity');
   const {isRunning, mic, tempoBpm} = useMusicStrobe(sensitivity);
-  const sensitivityText = `${Math.round(sensitivity * 100)}%`;
 
   return (
     <>
@@ -29,14 +27,9 @@ export function StrobeMusicControls({actions}: {actions: ReactNode}) {
       <View style={styles.body}>
         {mic.status === 'available' ? (
           <>
-            <ValueHeader label="Sensitivity" valueText={sensitivityText} />
-            <Slider
+            <PercentSlider
               label="Sensitivity"
               value={sensitivity}
-              valueText={sensitivityText}
-              min={0}
-              max={1}
-              step={0.05}
               onChange={setSensitivity}
             />
             <SliderScale minLabel="Clear beats" maxLabel="Faint beats" />

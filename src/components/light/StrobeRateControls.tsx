@@ -3,7 +3,7 @@ import {StyleSheet, TextInput, View} from 'react-native';
 import {MAX_STROBE_HZ, MIN_STROBE_HZ} from '../../domain/light/strobe';
 import type {TypedStrobeRate} from '../../hooks/useTypedStrobeRate';
 import {useTheme} from '../../theme/ThemeContext';
-import {fontFamily, radius, sizes} from '../../theme/tokens';
+import {fontFamily, radius, sizes, spacing} from '../../theme/tokens';
 import {Slider} from '../common/Slider';
 import {Text} from '../common/Text';
 import {SliderScale} from './SliderScale';
@@ -40,10 +40,14 @@ export function StrobeRateControls({rate, actions}: StrobeRateControlsProps) {
               {color: colors.primary, backgroundColor: colors.control},
             ]}
           />
-          <Text tone="supporting">Hz</Text>
+          <Text variant="supporting" tone="supporting">
+            Hz
+          </Text>
         </View>
       </StrobeHeader>
-      <StrobeWaveform frequencyHz={rate.frequencyHz} />
+      <View style={styles.waveform}>
+        <StrobeWaveform frequencyHz={rate.frequencyHz} />
+      </View>
       <Slider
         label="Strobe rate"
         value={rate.frequencyHz}
@@ -72,9 +76,12 @@ export function StrobeRateControls({rate, actions}: StrobeRateControlsProps) {
 }
 
 const styles = StyleSheet.create({
-  field: {flexGrow: 1, flexDirection: 'row', alignItems: 'center', gap: 6},
+  field: {flexDirection: 'row', alignItems: 'center', gap: spacing.xs},
+  waveform: {marginTop: spacing.md},
   input: {
-    width: 64,
+    flexGrow: 1,
+    width: 54,
+    maxWidth: 64,
     height: sizes.touchTarget,
     padding: 0,
     borderRadius: radius.control,
