@@ -18,7 +18,9 @@ export function createAutocorrelation(frameSize: number, maxLag: number) {
     paddedFrame.set(frame);
     const {real, imaginary} = transformFrame(paddedFrame);
     for (let bin = 0; bin <= fftSize / 2; bin++) {
-      const power = real[bin] * real[bin] + imaginary[bin] * imaginary[bin];
+      const binReal = real[bin];
+      const binImaginary = imaginary[bin];
+      const power = binReal * binReal + binImaginary * binImaginary;
       powers[bin] = power;
       powers[(fftSize - bin) % fftSize] = power;
     }

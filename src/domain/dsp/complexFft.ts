@@ -43,17 +43,32 @@ function mergeQuadruples(
       const b = a + span;
       const c = b + span;
       const d = c + span;
-      const bReal = real[b] * bCosine - imaginary[b] * bSine;
-      const bImaginary = real[b] * bSine + imaginary[b] * bCosine;
-      const cReal = real[c] * cCosine - imaginary[c] * cSine;
-      const cImaginary = real[c] * cSine + imaginary[c] * cCosine;
-      const dReal = real[d] * dCosine - imaginary[d] * dSine;
-      const dImaginary = real[d] * dSine + imaginary[d] * dCosine;
+      const aReal = real[a];
+      const aImaginary = imaginary[a];
+      let bReal = real[b];
+      let bImaginary = imaginary[b];
+      let cReal = real[c];
+      let cImaginary = imaginary[c];
+      let dReal = real[d];
+      let dImaginary = imaginary[d];
 
-      const abSumReal = real[a] + bReal;
-      const abSumImaginary = imaginary[a] + bImaginary;
-      const abDifferenceReal = real[a] - bReal;
-      const abDifferenceImaginary = imaginary[a] - bImaginary;
+      // The twiddles are 1 at offset 0, which covers the whole first pass.
+      if (offset > 0) {
+        const bRotatedReal = bReal * bCosine - bImaginary * bSine;
+        bImaginary = bReal * bSine + bImaginary * bCosine;
+        bReal = bRotatedReal;
+        const cRotatedReal = cReal * cCosine - cImaginary * cSine;
+        cImaginary = cReal * cSine + cImaginary * cCosine;
+        cReal = cRotatedReal;
+        const dRotatedReal = dReal * dCosine - dImaginary * dSine;
+        dImaginary = dReal * dSine + dImaginary * dCosine;
+        dReal = dRotatedReal;
+      }
+
+      const abSumReal = aReal + bReal;
+      const abSumImaginary = aImaginary + bImaginary;
+      const abDifferenceReal = aReal - bReal;
+      const abDifferenceImaginary = aImaginary - bImaginary;
       const cdSumReal = cReal + dReal;
       const cdSumImaginary = cImaginary + dImaginary;
       const cdDifferenceReal = cReal - dReal;

@@ -60,12 +60,16 @@ function unpackRealSpectrum(
   imaginary[size] = imaginary[0];
   for (let bin = 0; bin <= size / 2; bin++) {
     const mirrorBin = size - bin;
-    const evenReal = (real[bin] + real[mirrorBin]) / 2;
-    const evenImaginary = (imaginary[bin] - imaginary[mirrorBin]) / 2;
-    const oddReal = imaginary[bin] - evenImaginary;
-    const oddImaginary = evenReal - real[bin];
-    const rotatedReal = oddReal * cosines[bin] - oddImaginary * sines[bin];
-    const rotatedImaginary = oddReal * sines[bin] + oddImaginary * cosines[bin];
+    const binReal = real[bin];
+    const binImaginary = imaginary[bin];
+    const cosine = cosines[bin];
+    const sine = sines[bin];
+    const evenReal = (binReal + real[mirrorBin]) / 2;
+    const evenImaginary = (binImaginary - imaginary[mirrorBin]) / 2;
+    const oddReal = binImaginary - evenImaginary;
+    const oddImaginary = evenReal - binReal;
+    const rotatedReal = oddReal * cosine - oddImaginary * sine;
+    const rotatedImaginary = oddReal * sine + oddImaginary * cosine;
     real[bin] = evenReal + rotatedReal;
     imaginary[bin] = rotatedImaginary + evenImaginary;
     real[mirrorBin] = evenReal - rotatedReal;

@@ -36,7 +36,9 @@ export function createPowerSpectrum(frameSize: number) {
     }
     const {real, imaginary} = transformFrame(windowedFrame);
     for (let bin = 0; bin < binCount; bin++) {
-      powers[bin] = real[bin] * real[bin] + imaginary[bin] * imaginary[bin];
+      const binReal = real[bin];
+      const binImaginary = imaginary[bin];
+      powers[bin] = binReal * binReal + binImaginary * binImaginary;
     }
     return powers;
   };
