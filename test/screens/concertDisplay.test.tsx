@@ -134,14 +134,16 @@ describe('text', () => {
       await playBanner({text: 'W'.repeat(120), fontSize: 300, direction});
       await advanceTimers(1500);
 
-      const boxSizes = getBannerParts('banner-text-box')
-        .map(getStyle)
-        .flatMap(({width, height}) => [width, height]);
+      const boxes = getBannerParts('banner-text-box').map(getStyle);
+      const boxSizes = boxes.flatMap(({width, height}) => [width, height]);
+      const enlargedHeights = boxes.map(
+        ({height, transform}) => height * transform.at(-1).scale,
+      );
       const visibleGlyphs = getGlyphs().filter(
         ({x, y}) => Math.abs(x) < 422 && Math.abs(y) < 195,
       );
       expect(visibleGlyphs.length).toBeGreaterThanOrEqual(2);
-      expect(Math.max(...boxSizes)).toBeGreaterThan(300);
+      expect(Math.min(...enlargedHeights)).toBeGreaterThan(300);
       expect(Math.max(...boxSizes) * 3.5).toBeLessThanOrEqual(4096);
     },
   );

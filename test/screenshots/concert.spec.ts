@@ -98,7 +98,7 @@ test('preview, then beat sync', async ({app, page}) => {
     scenario: 'screen-reader',
     stored: {concertDraft: {...templates[8], beatSync: true}},
   });
-  await page.evaluate(() => window.audio.setState({source: 'silence'}));
+  await page.evaluate(() => window.audio.setState({source: 'noise'}));
   await app.openTab('Concert');
   await openDisplay(app, 'Preview');
   await app.pressButton('Pause');

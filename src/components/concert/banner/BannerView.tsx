@@ -1,4 +1,4 @@
-import {memo} from 'react';
+import {memo, useDeferredValue} from 'react';
 import type {Banner} from '../../../domain/concert/banner';
 import {RAINBOW_STEP_MS} from '../../../domain/concert/effects/rainbow';
 import type {Viewport} from '../../../domain/concert/viewport';
@@ -28,6 +28,8 @@ export const BannerView = memo(
     const [viewport, handleLayout] = useMeasuredSize(estimatedSize);
     const {layout, measurer} = useTextLayout(banner, viewport);
     const scene = useScene(banner, clock, viewport);
+    // Dragging a colour takes priority over redrawing 100 stars.
+    const starScene = useDeferredValue(scene);
     const rainbowStepIndex = useStepIndex(
       clock.timeMs,
       banner.colorMode === 'rainbow' ? RAINBOW_STEP_MS : Infinity,
@@ -46,8 +48,8 @@ export const BannerView = memo(
         onLayout={handleLayout}
       >
         {measurer}
-        {hasStars && <StarLayer depth="far" scene={scene} />}
-        {hasStars && <StarLayer depth="middle" scene={scene} />}
+        {hasStars && <StarLayer depth="far" scene={starScene} />}
+        {hasStars && <StarLayer depth="middle" scene={starScene} />}
         <BannerText
           // A new key restarts the scroll, so that an edit shows at once.
           key={[text, direction, fontSize, isStatic].join()}
@@ -57,8 +59,8 @@ export const BannerView = memo(
           rainbowStepIndex={rainbowStepIndex}
           hasGlints={hasFlares}
         />
-        {hasStars && <StarLayer depth="near" scene={scene} />}
-        {hasFlares && banner.beatSync && <Bursts scene={scene} />}
+        {hasStars && <StarLayer depth="near" scene={starScene} />}
+        {hasFlares && banner.beatSync && <Bursts scene={starScene} />}
       </BannerSurface>
     );
   },

@@ -1,4 +1,3 @@
-import {useDeferredValue} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {isBlankText, type Banner} from '../../../domain/concert/banner';
 import {REFERENCE_VIEWPORT} from '../../../domain/concert/viewport';
@@ -14,9 +13,7 @@ const ESTIMATED_SIZE = {width: 356, height: 163};
 
 export function LivePreview({banner}: {banner: Banner}) {
   const {colors} = useTheme();
-  // Typing and dragging take priority over redrawing the preview.
-  const shownBanner = useDeferredValue(banner);
-  const isBlank = isBlankText(shownBanner.text);
+  const isBlank = isBlankText(banner.text);
   const clock = useBannerClock(useIsScreenActive() && !isBlank);
 
   return (
@@ -28,7 +25,7 @@ export function LivePreview({banner}: {banner: Banner}) {
       ) : (
         <BannerView
           label="Live preview"
-          banner={shownBanner}
+          banner={banner}
           clock={clock}
           estimatedSize={ESTIMATED_SIZE}
         />
