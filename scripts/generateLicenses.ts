@@ -6,14 +6,13 @@ import {buildGraph, loadConfig} from 'metro';
 const OUTPUT_PATH = 'src/assets/licenses.generated.json';
 const PACKAGE_DIRECTORY_PATTERN = /^.*node_modules\/(@[^/]+\/)?[^/]+/;
 
-/** Joins hard-wrapped lines, so that paragraphs wrap to the phone's width. */
-function readParagraphs(filePath: string): string {
+/** Unwraps each paragraph. Hermes stores one copy of those that licences share. */
+function readParagraphs(filePath: string): string[] {
   return fs
     .readFileSync(filePath, 'utf8')
     .trim()
     .split(/\n\s*\n/)
-    .map(paragraph => paragraph.replace(/\s+/g, ' ').trim())
-    .join('\n\n');
+    .map(paragraph => paragraph.replace(/(\s|[-=]{4,})+/g, ' ').trim());
 }
 
 function readPackageLicense(directory: string) {
@@ -23,10 +22,10 @@ function readPackageLicense(directory: string) {
   const fileName = fs
     .readdirSync(directory)
     .find(entry => /^licen[cs]e/i.test(entry));
-  const text = fileName
+  const paragraphs = fileName
     ? readParagraphs(path.join(directory, fileName))
-    : `${name} is distributed under the ${license} licence.`;
-  return {name: String(name), license: String(license), text};
+    : [`${name} is distributed under the ${license} licence.`];
+  return {name: String(name), license: String(license), paragraphs};
 }
 
 async function findBundledPackageDirectories(): Promise<string[]> {
@@ -52,7 +51,7 @@ async function generateLicenses() {
   const fontLicense = {
     name: 'Inter',
     license: 'OFL-1.1',
-    text: readParagraphs('licenses/Inter-OFL.txt'),
+    paragraphs: readParagraphs('licenses/Inter-OFL.txt'),
   };
   const packageLicenses = (await findBundledPackageDirectories())
     .sort()

@@ -39,7 +39,7 @@ export function LicensesScreen() {
           }
         >
           <Text variant="supporting" tone="supporting">
-            {openLicense.text}
+            {openLicense.paragraphs.join('\n\n')}
           </Text>
         </Sheet>
       )}
