@@ -11,8 +11,8 @@ const FULL_DIAMETER = 820;
 
 /** Overlapping wedges of growing width give the beam a soft edge without a blur. */
 const WEDGE_PATHS = Array.from({length: 12}, (_, index) => {
-  const halfWidth = 46 + index * 2.4;
-  return `M0 26L${-halfWidth} ${-CANVAS_RADIUS}H${halfWidth}Z`;
+  const halfWidth = 50 + index * 2.8;
+  return `M0 14L${-halfWidth} ${-CANVAS_RADIUS}H${halfWidth}Z`;
 });
 
 const BeamArtwork = memo(({color}: {color: string}) => (

@@ -1,3 +1,4 @@
+import {StyleSheet} from 'react-native';
 import type {LightRequest} from '../../domain/light/lightSession';
 import {formatCountdown} from '../../domain/time';
 import {useLightSession} from '../../hooks/useLightSession';
@@ -16,7 +17,7 @@ function describeLight(request: LightRequest | undefined, strobeHz: number) {
       const rate = `${strobeHz} ${strobeHz === 1 ? 'flash' : 'flashes'} a second`;
       return {
         title: LIGHT_NAMES.strobe,
-        detail: request.trigger === 'rate' ? rate : 'Following the music',
+        detail: request.trigger === 'rate' ? rate : 'Flashes on the beat',
       };
     }
     default:
@@ -35,7 +36,13 @@ export function LightStatus({remainingMs}: {remainingMs: number | null}) {
   return (
     <>
       <Text variant="heading">{title}</Text>
-      <Text tone="supporting" isTabular>
+      <Text
+        tone="supporting"
+        isTabular
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        style={styles.detail}
+      >
         {remainingMs === null
           ? detail
           : `Turns off in ${formatCountdown(remainingMs)}`}
@@ -43,3 +50,7 @@ export function LightStatus({remainingMs}: {remainingMs: number | null}) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  detail: {flexShrink: 1},
+});
