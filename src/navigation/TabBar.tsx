@@ -1,5 +1,5 @@
 import type {BottomTabBarProps} from '@react-navigation/bottom-tabs';
-import {StyleSheet, View} from 'react-native';
+import {Platform, StyleSheet, View} from 'react-native';
 import {Text} from '../components/common/Text';
 import {Touchable} from '../components/common/Touchable';
 import {ActiveLightBar} from '../components/light/ActiveLightBar';
@@ -7,6 +7,13 @@ import {useLightSession} from '../hooks/useLightSession';
 import {useTheme} from '../theme/ThemeContext';
 import {radius, sizes, spacing} from '../theme/tokens';
 import {TABS} from './tabs';
+
+/** iOS has no trait for a tab, so there it is a button whose label says so. */
+function getTabAccessibilityProps(name: string) {
+  return Platform.OS === 'ios'
+    ? ({role: 'button', label: `${name}, tab`} as const)
+    : ({role: 'tab', label: name} as const);
+}
 
 export function TabBar({state, navigation, insets}: BottomTabBarProps) {
   const {colors, accents} = useTheme();
@@ -35,8 +42,7 @@ export function TabBar({state, navigation, insets}: BottomTabBarProps) {
             return (
               <Touchable
                 key={name}
-                role="tab"
-                label={name}
+                {...getTabAccessibilityProps(name)}
                 aria-selected={isSelected}
                 onPress={() => navigation.navigate(name)}
                 style={[

@@ -12,7 +12,11 @@ export function ScreenLightScreen() {
   const session = useLightSession();
 
   return (
-    <View onAccessibilityEscape={() => light.stop()} style={styles.screen}>
+    <View
+      collapsable={false}
+      onAccessibilityEscape={() => light.stop()}
+      style={styles.screen}
+    >
       {session?.request.mode === 'screen' && <ColorLight />}
       {session?.request.mode === 'red' && <RedLight />}
       {session && isSignal(session.request) && (

@@ -21,7 +21,7 @@ export const selectOption = (name: string | RegExp) =>
   pressControl('radio', name);
 export const toggleSwitch = (name: string | RegExp) =>
   pressControl('switch', name);
-export const openTab = (name: string) => pressControl('tab', name);
+export const openTab = (name: string) => pressButton(`${name}, tab`);
 
 export function typeText(label: string, text: string) {
   const input = screen.getByLabelText(label);

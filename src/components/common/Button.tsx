@@ -61,7 +61,6 @@ export function Button({
         mode="outlined"
         compact
         accessibilityLabel={accessibilityLabel}
-        buttonColor={background}
         textColor={foreground}
         disabled={isDisabled}
         icon={Icon && createIconRenderer(Icon)}
@@ -73,6 +72,7 @@ export function Button({
         onPressOut={onPressOut}
         maxFontSizeMultiplier={MAX_FONT_SCALE}
         style={{
+          backgroundColor: isDisabled ? colors.control : background,
           borderColor: isDisabled ? colors.outline : border,
           borderRadius: isCompact ? sizes.touchTarget / 2 : radius.button,
         }}

@@ -1,5 +1,6 @@
 import type {LucideIcon} from 'lucide-react-native';
 import {StyleSheet, View} from 'react-native';
+import {useAnnouncement} from '../../hooks/useAnnouncement';
 import {useAccent} from '../../theme/ThemeContext';
 import type {AccentName} from '../../theme/themes';
 import {sizes, spacing} from '../../theme/tokens';
@@ -13,6 +14,8 @@ interface CalloutProps {
   message: string;
   accentName?: AccentName;
   action?: {label: string; onPress(): void};
+  /** False keeps screen readers from speaking each new `title`. */
+  isAnnounced?: boolean;
 }
 
 /** A hint or warning inside a screen that keeps working. */
@@ -22,8 +25,10 @@ export function Callout({
   message,
   accentName,
   action,
+  isAnnounced = true,
 }: CalloutProps) {
   const accent = useAccent(accentName);
+  useAnnouncement(isAnnounced ? title : null);
 
   return (
     <Card
@@ -34,9 +39,7 @@ export function Callout({
     >
       <Icon size={sizes.icon} color={accent.foreground} />
       <View accessible style={styles.text}>
-        <Text variant="bodyStrong" aria-live="polite">
-          {title}
-        </Text>
+        <Text variant="bodyStrong">{title}</Text>
         <Text variant="supporting" tone="supporting">
           {message}
         </Text>

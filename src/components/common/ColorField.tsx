@@ -1,5 +1,10 @@
+import {useEffect, useRef, useState} from 'react';
 import {StyleSheet} from 'react-native';
-import ColorPicker, {BrightnessSlider, Panel2} from 'reanimated-color-picker';
+import ColorPicker, {
+  BrightnessSlider,
+  Panel2,
+  type ColorPickerRef,
+} from 'reanimated-color-picker';
 import {radius, sizes, spacing} from '../../theme/tokens';
 
 interface ColorFieldProps {
@@ -11,10 +16,28 @@ interface ColorFieldProps {
 
 /** Picks any hue and saturation, and optionally the brightness. */
 export function ColorField({color, onChange, hasBrightness}: ColorFieldProps) {
+  const pickerRef = useRef<ColorPickerRef>(null);
+  const [initialColor] = useState(color);
+  const pickerColor = useRef(color);
+
+  // Only outside changes move the thumb: echoing a drag would pull it backwards.
+  useEffect(() => {
+    if (color !== pickerColor.current) {
+      pickerColor.current = color;
+      pickerRef.current?.setColor(color);
+    }
+  }, [color]);
+
+  function handleChange({hex}: {hex: string}) {
+    pickerColor.current = hex;
+    onChange(hex);
+  }
+
   return (
     <ColorPicker
-      value={color}
-      onChangeJS={({hex}) => onChange(hex)}
+      ref={pickerRef}
+      value={initialColor}
+      onChangeJS={handleChange}
       thumbSize={28}
       boundedThumb
       style={styles.picker}

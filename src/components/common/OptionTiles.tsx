@@ -32,6 +32,7 @@ export function OptionTiles<Value>({
             key={option.label}
             role="radio"
             label={option.label}
+            accessibilityHint={label}
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
             style={[

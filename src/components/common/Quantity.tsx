@@ -17,6 +17,7 @@ export function Quantity({value, unit, variant = 'value'}: QuantityProps) {
         <Text
           variant={variant}
           tone="supporting"
+          adjustsFontSizeToFit
           style={variant === 'reading' ? styles.readingUnit : styles.valueUnit}
         >
           {` ${unit}`}

@@ -1,5 +1,6 @@
 import type {ReactNode, Ref} from 'react';
 import {KeyboardAvoidingView, ScrollView, StyleSheet, View} from 'react-native';
+import {Divider} from 'react-native-paper';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useTheme} from '../../theme/ThemeContext';
 import {sizes, spacing} from '../../theme/tokens';
@@ -58,6 +59,7 @@ export function Screen({
         ) : (
           <View style={[styles.column, styles.fill]}>{children}</View>
         )}
+        {footer && headerProps.kind === 'tab' && <Divider bold />}
         {footer && <View style={[styles.column, styles.footer]}>{footer}</View>}
       </View>
     </KeyboardAvoidingView>
@@ -74,5 +76,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
   },
   content: {flexGrow: 1, gap: spacing.md, paddingBottom: spacing.md},
-  footer: {paddingTop: spacing.xs, paddingBottom: spacing.md},
+  footer: {paddingVertical: spacing.sm},
 });

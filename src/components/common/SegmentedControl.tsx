@@ -35,6 +35,7 @@ export function SegmentedControl<Value>({
             key={option.label}
             role="radio"
             label={option.label}
+            accessibilityHint={label}
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
             style={styles.target}

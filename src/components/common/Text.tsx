@@ -42,6 +42,7 @@ export function Text({
         {color: color ?? toneColor},
         isCentered && styles.centered,
         isTabular && styles.tabular,
+        textProps.adjustsFontSizeToFit && styles.fitted,
         style,
       ]}
     />
@@ -49,7 +50,9 @@ export function Text({
 }
 
 const styles = StyleSheet.create({
-  text: {fontFamily},
+  text: {fontFamily, includeFontPadding: false},
+  // iOS does not scale a fixed line height, and would shrink the font to 4 points.
+  fitted: {lineHeight: undefined},
   centered: {textAlign: 'center'},
   tabular: {fontVariant: ['tabular-nums']},
 });

@@ -2,6 +2,7 @@ import {useState, type ReactNode} from 'react';
 import {StyleSheet, TextInput, View, type TextInputProps} from 'react-native';
 import {useAccent, useTheme} from '../../theme/ThemeContext';
 import {fontFamily, radius, sizes, spacing} from '../../theme/tokens';
+import {FieldMessage} from './FieldMessage';
 import {MAX_FONT_SCALE, Text} from './Text';
 
 interface TextFieldProps extends Omit<TextInputProps, 'style'> {
@@ -23,7 +24,7 @@ export function TextField({
   onBlur,
   ...inputProps
 }: TextFieldProps) {
-  const {colors, accents, isDark} = useTheme();
+  const {colors, isDark} = useTheme();
   const accent = useAccent();
   const [isFocused, setIsFocused] = useState(false);
 
@@ -64,15 +65,7 @@ export function TextField({
         {action && <View style={styles.action}>{action}</View>}
       </View>
       {message ? (
-        <Text
-          role="alert"
-          aria-live="polite"
-          variant="supporting"
-          color={accents.orange.foreground}
-          style={styles.message}
-        >
-          {message}
-        </Text>
+        <FieldMessage message={message} style={styles.message} />
       ) : null}
     </View>
   );

@@ -1,4 +1,5 @@
 import {StyleSheet, View} from 'react-native';
+import {useAnnouncement} from '../../hooks/useAnnouncement';
 import type {MicProblem} from '../../hooks/useMicStream';
 import {useTheme} from '../../theme/ThemeContext';
 import {radius, spacing} from '../../theme/tokens';
@@ -21,13 +22,12 @@ interface StrobeMicProblemProps {
 export function StrobeMicProblem({problem, onRecover}: StrobeMicProblemProps) {
   const {colors} = useTheme();
   const {title, actionLabel} = MIC_PROBLEM_LABELS[problem];
+  useAnnouncement(title);
 
   return (
     <View style={[styles.panel, {backgroundColor: colors.control}]}>
       <View accessible style={styles.text}>
-        <Text variant="bodyStrong" aria-live="polite">
-          {title}
-        </Text>
+        <Text variant="bodyStrong">{title}</Text>
         <Text variant="supporting" tone="supporting">
           {EXPLANATIONS[problem]}
         </Text>

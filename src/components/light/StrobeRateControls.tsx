@@ -4,6 +4,7 @@ import {MAX_STROBE_HZ, MIN_STROBE_HZ} from '../../domain/light/strobe';
 import type {TypedStrobeRate} from '../../hooks/useTypedStrobeRate';
 import {useTheme} from '../../theme/ThemeContext';
 import {fontFamily, radius, sizes, spacing} from '../../theme/tokens';
+import {FieldMessage} from '../common/FieldMessage';
 import {Slider} from '../common/Slider';
 import {Text} from '../common/Text';
 import {SliderScale} from './SliderScale';
@@ -17,7 +18,7 @@ interface StrobeRateControlsProps {
 }
 
 export function StrobeRateControls({rate, actions}: StrobeRateControlsProps) {
-  const {colors, accents, isDark} = useTheme();
+  const {colors, isDark} = useTheme();
 
   return (
     <>
@@ -63,13 +64,7 @@ export function StrobeRateControls({rate, actions}: StrobeRateControlsProps) {
           maxLabel={`${MAX_STROBE_HZ} Hz`}
         />
       ) : (
-        <Text
-          role="alert"
-          variant="supporting"
-          color={accents.orange.foreground}
-        >
-          {rate.message}
-        </Text>
+        <FieldMessage message={rate.message} />
       )}
     </>
   );
@@ -79,9 +74,7 @@ const styles = StyleSheet.create({
   field: {flexDirection: 'row', alignItems: 'center', gap: spacing.xs},
   waveform: {marginTop: spacing.md},
   input: {
-    flexGrow: 1,
     width: 54,
-    maxWidth: 64,
     height: sizes.touchTarget,
     padding: 0,
     borderRadius: radius.control,

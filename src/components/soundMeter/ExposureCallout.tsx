@@ -6,7 +6,6 @@ import Volume2 from 'lucide-react-native/icons/volume-2';
 import type {ComponentProps} from 'react';
 import {DAY_MS, formatExposure} from '../../domain/audio/noiseExposure';
 import type {SoundReading} from '../../domain/audio/soundMeter';
-import {useAnnouncement} from '../../hooks/useAnnouncement';
 import {Callout} from '../common/Callout';
 
 function describeExposure(safeExposureMs: number | null): string {
@@ -65,7 +64,6 @@ function describeBand({
 export function ExposureCallout({reading}: {reading: SoundReading}) {
   const callout = describeBand(reading);
   const isWarning = reading.band === 'harmful' || reading.band === 'dangerous';
-  useAnnouncement(isWarning ? callout.title : null);
 
-  return <Callout {...callout} />;
+  return <Callout {...callout} isAnnounced={isWarning} />;
 }

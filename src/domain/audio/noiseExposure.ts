@@ -1,6 +1,4 @@
-import {MINUTE_MS, SECOND_MS} from '../time';
-
-const HOUR_MS = 60 * MINUTE_MS;
+import {HOUR_MS, MINUTE_MS, SECOND_MS} from '../time';
 
 /** NIOSH recommends at most 8 hours a day at 85 dBA, halved for every 3 dB more. */
 const CRITERION_LEVEL_DBA = 85;

@@ -1,13 +1,12 @@
 import type {LocationFix} from '../../ports/LocationPort';
 import {formatNumber} from '../text/formatNumber';
-import {MINUTE_MS, SECOND_MS} from '../time';
+import {HOUR_MS, MINUTE_MS, SECOND_MS} from '../time';
 
 export type LengthUnit = 'm' | 'ft';
 
 const METERS_PER_UNIT: Record<LengthUnit, number> = {m: 1, ft: 0.3048};
 /** Five decimals of a degree resolve about one metre. */
 const COORDINATE_DIGITS = 5;
-const HOUR_MS = 60 * MINUTE_MS;
 
 /** Formats as a whole number of `unit`, without the unit's symbol. */
 export function formatLength(lengthM: number | null, unit: LengthUnit): string {
