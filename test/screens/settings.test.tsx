@@ -9,6 +9,7 @@ import {
 } from '../helpers/actions';
 import {typeMessage} from '../helpers/emergency';
 import {renderApp, restartApp} from '../helpers/renderApp';
+import {deleteAllData} from '../helpers/settings';
 
 const DARK_THEME_TEXT = {color: '#f4f6fb'};
 
@@ -16,12 +17,6 @@ async function openSettings(options = {}) {
   const device = await renderApp(options);
   await openTab('Settings');
   return device;
-}
-
-async function deleteAllData() {
-  await openTab('Settings');
-  await pressButton('Delete all data');
-  await pressButton('Delete everything');
 }
 
 describe('theme', () => {

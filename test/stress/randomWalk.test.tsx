@@ -1,0 +1,82 @@
+import fc from 'fast-check';
+import {advanceTimers, pressButton, runAction} from '../helpers/actions';
+import {renderApp} from '../helpers/renderApp';
+import {WALK_ACTIONS} from './walkActions';
+
+const STEP_COUNT = Number(process.env.WALK_STEPS ?? 300);
+const SEED = Number(process.env.WALK_SEED ?? 1);
+const TIMEOUT_PER_STEP_MS = 3000;
+
+const FAVOURITES = ['first', 'second'].map(id => ({id, text: id}));
+
+/** Returns a seeded function that picks one item of a list. */
+function createPicker() {
+  const numbers = fc.sample(fc.noBias(fc.nat()), {
+    seed: SEED,
+    numRuns: STEP_COUNT * 20,
+  });
+  return items => items[numbers.pop() % items.length];
+}
+
+function readFavouriteIds({storage}) {
+  return JSON.parse(storage.items.get('candela.favourites')).data.map(
+    ({id}) => id,
+  );
+}
+
+/** Ends on the Light tab in the foreground, so that a leak is not hidden by leaving. */
+async function turnOffFromLightTab({lifecycle, permissions, shortcuts, torch}) {
+  torch.failure = null;
+  await runAction(() => lifecycle.setState('active'));
+  await runAction(() => shortcuts.selectShortcut('torch'));
+  await runAction(() =>
+    permissions.dialogs
+      .getState()
+      .names.forEach(() => permissions.answerDialog('granted')),
+  );
+  await pressButton('Turn off');
+  await advanceTimers(10_000);
+}
+
+it(
+  `survives a random walk of ${STEP_COUNT} steps with seed ${SEED}`,
+  async () => {
+    const logError = jest.spyOn(console, 'error');
+    const pick = createPicker();
+    const device = await renderApp({
+      favourites: FAVOURITES,
+      torch: {latencyMs: 30},
+    });
+    const savedIds = new Set();
+
+    for (let stepIndex = 0; stepIndex < STEP_COUNT; stepIndex++) {
+      readFavouriteIds(device).forEach(id => savedIds.add(id));
+      await runAction(() => pick(WALK_ACTIONS)(device, pick));
+      await advanceTimers(pick([0, 0, 20, 80, 300]));
+    }
+    await turnOffFromLightTab(device);
+
+    expect({
+      errors: logError.mock.calls,
+      isLedOn: device.torch.isOn,
+      screen: device.screenControl.getState(),
+      sensorStreams: [...device.sensors.streams.keys()],
+      locationWatchCount: device.location.listeners.size,
+      isRecording: device.mic.isRecording,
+      timerCount: jest.getTimerCount(),
+      lostFavouriteIds: [...savedIds].filter(
+        id => !readFavouriteIds(device).includes(id),
+      ),
+    }).toEqual({
+      errors: [],
+      isLedOn: false,
+      screen: {isKeptAwake: false, brightness: null},
+      sensorStreams: [],
+      locationWatchCount: 0,
+      isRecording: false,
+      timerCount: 0,
+      lostFavouriteIds: [],
+    });
+  },
+  STEP_COUNT * TIMEOUT_PER_STEP_MS,
+);
