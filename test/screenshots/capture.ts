@@ -1,5 +1,5 @@
 import path from 'node:path';
-import {test, type AppDriver} from '../e2e/fixtures';
+import {expect, test, type AppDriver} from '../e2e/fixtures';
 
 const OUTPUT_DIRECTORY = path.join(__dirname, '../../screenshots');
 const ANIMATION_TIMEOUT_MS = 500;
@@ -17,11 +17,28 @@ export async function openWithInsets(
   await app.open(options);
 }
 
-/** Writes screenshots/<theme>-<width>/<name>.png. */
+/** Returns the visible controls that have no label or are under 44 points. */
+function listInaccessibleControls(page: AppDriver['page']) {
+  return page
+    .locator(
+      '#phone :is([role=button], [role=radio], [role=switch], [role=tab], [role=slider], input):visible',
+    )
+    .evaluateAll(controls =>
+      controls
+        .map(({ariaLabel, offsetWidth, offsetHeight}) => ({
+          label: ariaLabel,
+          size: Math.min(offsetWidth, offsetHeight),
+        }))
+        .filter(({label, size}) => !label || size < 44),
+    );
+}
+
+/** Writes screenshots/<theme>-<width>/<name>.png, and checks the state's controls. */
 export async function captureScreen({page}: AppDriver, name: string) {
   await page.mouse.move(0, 0);
   await page.waitForTimeout(ANIMATION_TIMEOUT_MS);
   await page.screenshot({
     path: path.join(OUTPUT_DIRECTORY, test.info().project.name, `${name}.png`),
   });
+  expect.soft(await listInaccessibleControls(page), name).toEqual([]);
 }

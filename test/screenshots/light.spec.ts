@@ -1,4 +1,4 @@
-import {test} from '../e2e/fixtures';
+import {AppDriver, test} from '../e2e/fixtures';
 import {captureScreen, openWithInsets} from './capture';
 
 test('torch modes', async ({app, page}) => {
@@ -64,3 +64,13 @@ for (const scenario of [
     await captureScreen(app, `light-${scenario}`);
   });
 }
+
+test('render error', async ({page}) => {
+  // Without the `app` fixture, which fails on the error that React logs.
+  const app = new AppDriver(page);
+  await openWithInsets(app);
+  await page.evaluate(() =>
+    window.device.battery.setState({levelPercent: Symbol('invalid')}),
+  );
+  await captureScreen(app, 'error');
+});
