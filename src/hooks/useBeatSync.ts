@@ -6,7 +6,7 @@ import {useIsScreenActive} from './useIsScreenActive';
 import {useMicStream, type MicStream} from './useMicStream';
 import {useStores} from './useStores';
 
-export interface BeatSync {
+interface BeatSync {
   mic: MicStream;
   /** An integer while locked on to a beat, and null while listening. */
   tempoBpm: number | null;

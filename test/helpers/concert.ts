@@ -90,7 +90,7 @@ export function getStyle({props}: Element) {
 }
 
 /** Returns the centre of `part` relative to the banner's, ignoring scale. */
-export function getPosition(part: Element) {
+function getPosition(part: Element) {
   const position = {x: 0, y: 0};
   for (let node = part; node.props.role !== 'img'; node = node.parent) {
     const {transform = []} =

@@ -100,7 +100,7 @@ describe('typed text', () => {
     await typeMessage('A'.repeat(1_000_000));
 
     expect(screen.getByText('60/60')).toBeOnTheScreen();
-    expect(screen.getByText(/up to 60 characters/)).toBeOnTheScreen();
+    expect(screen.getByText(/limit of 60 characters/)).toBeOnTheScreen();
   });
 });
 

@@ -4,7 +4,7 @@ import type {AnalysisReading} from '../../domain/audio/audioAnalysis';
 import {useStoredEntity} from '../../hooks/useStoredEntity';
 import {toolPreferencesEntity} from '../../storage/toolPreferences';
 import {Card} from '../common/Card';
-import {PercentSlider} from '../concert/editor/PercentSlider';
+import {PercentSlider} from '../common/PercentSlider';
 import {BeatRow} from './BeatRow';
 
 interface BeatCardProps {

@@ -1,12 +1,9 @@
 import BookmarkPlus from 'lucide-react-native/icons/bookmark-plus';
-import {countGraphemes} from 'unicode-segmenter/grapheme';
 import {MAX_MESSAGE_LENGTH} from '../../domain/morse/normalizeMorseText';
-import {truncateGraphemes} from '../../domain/text/graphemes';
 import {useMorseDraft} from '../../hooks/useMorseDraft';
 import {useSavedMessages} from '../../hooks/useSavedMessages';
-import {useStores} from '../../hooks/useStores';
 import {IconButton} from '../common/IconButton';
-import {TextField} from '../common/TextField';
+import {LimitedTextField} from '../common/LimitedTextField';
 
 function describeUnsupported(
   characters: string[],
@@ -22,31 +19,20 @@ function describeUnsupported(
 }
 
 export function MessageField() {
-  const {notices} = useStores();
   const {typedText, sendableText, unsupportedCharacters, setTypedText} =
     useMorseDraft();
   const {saveMessage} = useSavedMessages();
   const hasSendableText = sendableText !== '';
 
-  function handleChangeText(text: string) {
-    const truncatedText = truncateGraphemes(text, MAX_MESSAGE_LENGTH);
-    if (truncatedText !== text) {
-      notices.show(
-        `A message can have up to ${MAX_MESSAGE_LENGTH} characters.`,
-      );
-    }
-    setTypedText(truncatedText);
-  }
-
   return (
-    <TextField
+    <LimitedTextField
       label="Morse message"
       placeholder="Type a message"
       value={typedText}
-      onChangeText={handleChangeText}
+      onChangeText={setTypedText}
       autoCapitalize="characters"
       autoCorrect={false}
-      suffix={`${countGraphemes(typedText)}/${MAX_MESSAGE_LENGTH}`}
+      maxGraphemes={MAX_MESSAGE_LENGTH}
       message={describeUnsupported(unsupportedCharacters, hasSendableText)}
       action={
         hasSendableText && (

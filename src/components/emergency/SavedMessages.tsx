@@ -1,12 +1,11 @@
 import Pencil from 'lucide-react-native/icons/pencil';
 import {useState} from 'react';
-import {ScrollView, StyleSheet} from 'react-native';
 import {useLightSession} from '../../hooks/useLightSession';
 import {useMorseDraft} from '../../hooks/useMorseDraft';
 import {useSavedMessages} from '../../hooks/useSavedMessages';
 import {useStores} from '../../hooks/useStores';
-import {spacing} from '../../theme/tokens';
 import {Chip} from '../common/Chip';
+import {ChipRow} from '../common/ChipRow';
 import {SavedMessagesSheet} from './SavedMessagesSheet';
 
 /** One chip per message. A tap sends it, and a second tap stops it. */
@@ -20,13 +19,7 @@ export function SavedMessages() {
 
   return (
     <>
-      <ScrollView
-        horizontal
-        keyboardShouldPersistTaps="handled"
-        showsHorizontalScrollIndicator={false}
-        style={styles.list}
-        contentContainerStyle={styles.content}
-      >
+      <ChipRow>
         {messages.length > 0 && (
           <Chip
             label="Edit"
@@ -47,19 +40,10 @@ export function SavedMessages() {
             />
           );
         })}
-      </ScrollView>
+      </ChipRow>
       {isSheetOpen && (
         <SavedMessagesSheet onDismiss={() => setIsSheetOpen(false)} />
       )}
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  list: {
-    flexGrow: 0,
-    marginHorizontal: -spacing.lg,
-    marginVertical: -spacing.xs,
-  },
-  content: {gap: spacing.sm, paddingHorizontal: spacing.lg},
-});

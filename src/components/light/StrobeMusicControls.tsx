@@ -2,7 +2,7 @@ import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useMusicStrobe} from '../../hooks/useMusicStrobe';
 import {useSetting} from '../../hooks/useSetting';
-import {PercentSlider} from '../concert/editor/PercentSlider';
+import {PercentSlider} from '../common/PercentSlider';
 import {SliderScale} from './SliderScale';
 import {StrobeHeader} from './StrobeHeader';
 import {StrobeMicProblem} from './StrobeMicProblem';

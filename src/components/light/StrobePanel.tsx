@@ -5,6 +5,7 @@ import type {TypedStrobeRate} from '../../hooks/useTypedStrobeRate';
 import {Button} from '../common/Button';
 import {Card} from '../common/Card';
 import {Chip} from '../common/Chip';
+import type {StrobeMusicControls} from './StrobeMusicControls';
 import {StrobeRateControls} from './StrobeRateControls';
 
 interface StrobePanelProps {
@@ -14,8 +15,8 @@ interface StrobePanelProps {
 }
 
 /** Required on first use, so launch evaluates no audio module. */
-function loadMusicControls(): typeof import('./StrobeMusicControls') {
-  return require('./StrobeMusicControls');
+function loadMusicControls(): typeof StrobeMusicControls {
+  return require('./StrobeMusicControls').StrobeMusicControls;
 }
 
 export function StrobePanel({rate, isRunning, onToggle}: StrobePanelProps) {
@@ -41,10 +42,10 @@ export function StrobePanel({rate, isRunning, onToggle}: StrobePanelProps) {
   );
 
   if (isMusicSelected) {
-    const {StrobeMusicControls} = loadMusicControls();
+    const MusicControls = loadMusicControls();
     return (
       <Card>
-        <StrobeMusicControls actions={actions} />
+        <MusicControls actions={actions} />
       </Card>
     );
   }

@@ -1,6 +1,8 @@
 import {memo} from 'react';
 import {StyleSheet} from 'react-native';
 import Svg, {Path} from 'react-native-svg';
+import {FULL_TURN_DEG} from '../../domain/math/angles';
+import {createTickPath, listDialAngles} from '../../domain/math/dial';
 import {useAccent, useTheme} from '../../theme/ThemeContext';
 
 export const RING_TICK_COUNT = 60;
@@ -8,13 +10,7 @@ export const RING_TICK_COUNT = 60;
 const INNER_RADIUS = 91;
 const OUTER_RADIUS = 98;
 
-/** Clockwise from the top. */
-const TICK_PATHS = Array.from({length: RING_TICK_COUNT}, (_, index) => {
-  const angleRad = (index / RING_TICK_COUNT) * 2 * Math.PI;
-  const formatPoint = (pointRadius: number) =>
-    `${(pointRadius * Math.sin(angleRad)).toFixed(2)} ${(-pointRadius * Math.cos(angleRad)).toFixed(2)}`;
-  return `M${formatPoint(INNER_RADIUS)}L${formatPoint(OUTER_RADIUS)}`;
-});
+const TICK_ANGLES_DEG = listDialAngles(FULL_TURN_DEG / RING_TICK_COUNT);
 
 interface TimerRingProps {
   size: number;
@@ -34,9 +30,20 @@ export const TimerRing = memo(({size, litTickCount}: TimerRingProps) => {
       strokeLinecap="round"
       style={styles.ring}
     >
-      <Path d={TICK_PATHS.slice(litTickCount).join('')} stroke={colors.track} />
       <Path
-        d={TICK_PATHS.slice(0, litTickCount).join('')}
+        d={createTickPath(
+          TICK_ANGLES_DEG.slice(litTickCount),
+          INNER_RADIUS,
+          OUTER_RADIUS,
+        )}
+        stroke={colors.track}
+      />
+      <Path
+        d={createTickPath(
+          TICK_ANGLES_DEG.slice(0, litTickCount),
+          INNER_RADIUS,
+          OUTER_RADIUS,
+        )}
         stroke={accent.foreground}
       />
     </Svg>

@@ -1,17 +1,21 @@
 import {colord} from 'colord';
 import Svg, {Path} from 'react-native-svg';
+import {computeDialPoint, listDialAngles} from '../../domain/math/dial';
 
-const SECTOR_COUNT = 24;
+const SECTOR_DEG = 15;
+/** Hides the antialiased seams between sectors. */
+const OVERLAP_DEG = 4;
+const SECTOR_RADIUS = 20;
 
-const SECTORS = Array.from({length: SECTOR_COUNT}, (_, index) => {
-  const formatPoint = (sectorIndex: number) => {
-    const angleRad = (sectorIndex / SECTOR_COUNT) * 2 * Math.PI;
-    return `${(20 * Math.sin(angleRad)).toFixed(2)} ${(-20 * Math.cos(angleRad)).toFixed(2)}`;
-  };
+const SECTORS = listDialAngles(SECTOR_DEG).map(angleDeg => {
+  const start = computeDialPoint(angleDeg, SECTOR_RADIUS);
+  const end = computeDialPoint(
+    angleDeg + SECTOR_DEG + OVERLAP_DEG,
+    SECTOR_RADIUS,
+  );
   return {
-    // Sectors overlap slightly, which hides the antialiased seams.
-    path: `M0 0L${formatPoint(index)}L${formatPoint(index + 1.3)}Z`,
-    color: colord({h: (index / SECTOR_COUNT) * 360, s: 100, l: 56}).toHex(),
+    path: `M0 0L${start.x.toFixed(2)} ${start.y.toFixed(2)}L${end.x.toFixed(2)} ${end.y.toFixed(2)}Z`,
+    color: colord({h: angleDeg, s: 100, l: 56}).toHex(),
   };
 });
 

@@ -6,7 +6,7 @@ import {Card} from '../../common/Card';
 import {SectionLabel} from '../../common/SectionLabel';
 import {SwitchRow} from '../../common/SwitchRow';
 import {MicCallout} from '../MicCallout';
-import {PercentSlider} from './PercentSlider';
+import {PercentSlider} from '../../common/PercentSlider';
 import type {SectionProps} from './SectionProps';
 
 export function BeatSyncSection({banner, onChange}: SectionProps) {

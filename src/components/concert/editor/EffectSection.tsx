@@ -2,7 +2,7 @@ import {Card} from '../../common/Card';
 import {OptionTiles} from '../../common/OptionTiles';
 import {SectionLabel} from '../../common/SectionLabel';
 import {EFFECT_OPTIONS} from '../bannerOptions';
-import {PercentSlider} from './PercentSlider';
+import {PercentSlider} from '../../common/PercentSlider';
 import type {SectionProps} from './SectionProps';
 
 export function EffectSection({banner, onChange}: SectionProps) {

@@ -1,7 +1,7 @@
 import X from 'lucide-react-native/icons/x';
 import {MAX_TEXT_GRAPHEMES} from '../../../domain/concert/banner';
 import {IconButton} from '../../common/IconButton';
-import {LimitedTextField} from '../LimitedTextField';
+import {LimitedTextField} from '../../common/LimitedTextField';
 import type {SectionProps} from './SectionProps';
 import {TemplateList} from './TemplateList';
 

@@ -1,21 +1,14 @@
-import {ScrollView, StyleSheet} from 'react-native';
 import {usePresetActions} from '../../../hooks/usePresetActions';
 import {CONCERT_TEMPLATES} from '../../../stores/concert/templates';
-import {spacing} from '../../../theme/tokens';
 import {Chip} from '../../common/Chip';
+import {ChipRow} from '../../common/ChipRow';
 
 /** The built-in templates. The one whose text equals `text` is highlighted. */
 export function TemplateList({text}: {text: string}) {
   const {loadPreset} = usePresetActions();
 
   return (
-    <ScrollView
-      horizontal
-      keyboardShouldPersistTaps="handled"
-      showsHorizontalScrollIndicator={false}
-      style={styles.list}
-      contentContainerStyle={styles.content}
-    >
+    <ChipRow>
       {CONCERT_TEMPLATES.map(template => (
         <Chip
           key={template.id}
@@ -25,15 +18,6 @@ export function TemplateList({text}: {text: string}) {
           onPress={() => loadPreset(template)}
         />
       ))}
-    </ScrollView>
+    </ChipRow>
   );
 }
-
-const styles = StyleSheet.create({
-  list: {
-    flexGrow: 0,
-    marginHorizontal: -spacing.lg,
-    marginVertical: -spacing.xs,
-  },
-  content: {gap: spacing.sm, paddingHorizontal: spacing.lg},
-});

@@ -8,7 +8,7 @@ import {usePresetActions} from '../../../hooks/usePresetActions';
 import {Button} from '../../common/Button';
 import {ButtonRow} from '../../common/ButtonRow';
 import {Sheet} from '../../common/Sheet';
-import {LimitedTextField} from '../LimitedTextField';
+import {LimitedTextField} from '../../common/LimitedTextField';
 
 interface RenameSheetProps {
   preset: ConcertPreset;

@@ -1,4 +1,4 @@
-import {SliderRow} from '../../common/SliderRow';
+import {SliderRow} from './SliderRow';
 
 interface PercentSliderProps {
   label: string;

@@ -5,7 +5,7 @@ import {
   splitGraphemes,
 } from '../../domain/text/graphemes';
 import {useStores} from '../../hooks/useStores';
-import {TextField} from '../common/TextField';
+import {TextField} from './TextField';
 
 interface LimitedTextFieldProps extends ComponentProps<typeof TextField> {
   value: string;
