@@ -1,4 +1,6 @@
 import {useStore} from 'zustand';
+import {PERMISSION_NAMES} from '../../src/ports/PermissionPort';
+import {SHORTCUTS} from '../../src/ports/ShortcutPort';
 import type {FakeServices} from '../../test/fakes/createFakeServices';
 import {getScenarioName, SCENARIOS, selectScenario} from '../scenarios';
 import {
@@ -7,14 +9,6 @@ import {
   Section,
   SelectControl,
 } from './controls';
-
-const PERMISSION_NAMES = [
-  'camera',
-  'microphone',
-  'location',
-  'motion',
-] as const;
-const SHORTCUTS = ['torch', 'sos', 'screen'] as const;
 
 export function SystemControls({services}: {services: FakeServices}) {
   const {battery, lifecycle, permissions, shortcuts, torch} = services;

@@ -25,7 +25,6 @@ import {createTorch} from './torch';
 
 /** Call once: some adapters hold a native subscription for the app's lifetime. */
 export function createNativeServices(): Services {
-  const lifecycle = createLifecycle(NativeLifecycleAndroid);
   return {
     accessibility: createAccessibility(),
     analytics: createAnalyticsQueue(),
@@ -33,14 +32,14 @@ export function createNativeServices(): Services {
     battery: createBattery(),
     beep: createBeep(),
     haptics: createHaptics(),
-    lifecycle,
+    lifecycle: createLifecycle(NativeLifecycleAndroid),
     location: createLocation(),
     mic: createMic(),
     permissions: createPermissions(),
     screenControl: createScreenControl(NativeBrightness),
     sensors: createSensors(NativeSensors),
     share: createShare(),
-    shortcuts: createShortcuts(NativeShortcuts, lifecycle),
+    shortcuts: createShortcuts(NativeShortcuts),
     // The default instance excludes its files from iCloud backups.
     storage: AsyncStorage,
     torch: createTorch(NativeTorch),

@@ -1,5 +1,12 @@
 /** `motion` guards the iOS barometer, and is always granted on Android. */
-export type PermissionName = 'camera' | 'microphone' | 'location' | 'motion';
+export const PERMISSION_NAMES = [
+  'camera',
+  'microphone',
+  'location',
+  'motion',
+] as const;
+
+export type PermissionName = (typeof PERMISSION_NAMES)[number];
 
 export type PermissionStatus =
   | 'granted'

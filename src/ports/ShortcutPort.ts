@@ -1,6 +1,9 @@
 import type {Unsubscribe} from './Unsubscribe';
 
-export type Shortcut = 'torch' | 'sos' | 'screen';
+/** The identifiers in Android's shortcuts.xml and in Info.plist. */
+export const SHORTCUTS = ['torch', 'sos', 'screen'] as const;
+
+export type Shortcut = (typeof SHORTCUTS)[number];
 
 /** App-icon shortcuts. Each use is delivered once, through one of the methods. */
 export interface ShortcutPort {

@@ -22,7 +22,12 @@ export function createBatteryStore(
     connect: () =>
       combineSubscriptions(
         battery.subscribe(status => store.setState(status)),
-        // A suspended app receives no battery events.
+        // A suspended app receives no battery events, so its level is unknown.
+        lifecycle.subscribe(({appState}) => {
+          if (appState === 'background') {
+            store.setState({levelPercent: null});
+          }
+        }),
         lifecycle.subscribeToForeground(refresh),
       ),
   };

@@ -1,17 +1,11 @@
 import {createStore} from 'zustand/vanilla';
-import type {
-  PermissionName,
-  PermissionPort,
-  PermissionStatus,
+import {
+  PERMISSION_NAMES,
+  type PermissionName,
+  type PermissionPort,
+  type PermissionStatus,
 } from '../ports/PermissionPort';
 import type {LifecycleStore} from './lifecycleStore';
-
-const PERMISSION_NAMES: PermissionName[] = [
-  'camera',
-  'microphone',
-  'location',
-  'motion',
-];
 
 /** Caches each status, so that a granted permission is known without awaiting. */
 export function createPermissionStore(

@@ -3,11 +3,12 @@ import {
   openTab,
   pressButton,
   runAction,
+  selectOption,
   toggleSwitch,
 } from '../helpers/actions';
 import {renderApp, restartApp} from '../helpers/renderApp';
 
-async function leaveAndReturn({lifecycle}) {
+async function cycleAppState({lifecycle}) {
   await runAction(() => lifecycle.setState('background'));
   await runAction(() => lifecycle.setState('active'));
 }
@@ -89,15 +90,67 @@ describe('"Torch on when opened"', () => {
       const device = await renderApp({settings});
       await openTab(tabName);
 
-      await leaveAndReturn(device);
+      await cycleAppState(device);
 
       expect(device.torch.isOn).toBe(expectedIsOn);
     },
   );
 
-  it('is overridden by a shortcut', async () => {
+  it('is overridden by a shortcut on a warm start', async () => {
+    const {lifecycle, shortcuts, torch} = await renderApp({settings});
+    await runAction(() => lifecycle.setState('background'));
+
+    await runAction(() => shortcuts.selectShortcut('screen'));
+    await runAction(() => lifecycle.setState('active'));
+
+    expect(torch.calls).toEqual(['turnOn', 'turnOff']);
+  });
+
+  it('leaves the torch off on returning after red light', async () => {
+    const device = await renderApp({settings});
+    await selectOption('Red');
+
+    await cycleAppState(device);
+
+    expect(device.torch.isOn).toBe(false);
+  });
+
+  it('is overridden by a shortcut on a cold start', async () => {
     const {torch} = await renderApp({settings, launchShortcut: 'screen'});
 
     expect(torch.calls).toEqual([]);
   });
+});
+
+it('keeps SOS from a shortcut running when the battery then reads 4%', async () => {
+  const {battery, lifecycle, shortcuts} = await renderApp({
+    prepare: services => jest.spyOn(services.battery, 'getStatus'),
+  });
+  await runAction(() => lifecycle.setState('background'));
+  battery.getStatus.mockReturnValue(new Promise(() => {}));
+  await runAction(() => shortcuts.selectShortcut('sos'));
+  await runAction(() => lifecycle.setState('active'));
+
+  await runAction(() => battery.setState({levelPercent: 4}));
+
+  expect(screen.getByRole('button', {name: 'Stop SOS'})).toBeOnTheScreen();
+});
+
+it('selects Steady for the power button after the torch shortcut', async () => {
+  const {shortcuts} = await renderApp();
+  await selectOption('Strobe');
+
+  await runAction(() => shortcuts.selectShortcut('torch'));
+  await pressButton('Turn off');
+
+  expect(screen.getByRole('radio', {name: 'Steady'})).toBeChecked();
+});
+
+it('closes an open sheet that would cover a screen SOS', async () => {
+  const {shortcuts} = await renderApp({hasTorch: false});
+  await pressButton('Timer off');
+
+  await runAction(() => shortcuts.selectShortcut('sos'));
+
+  expect(screen.getByRole('button', {name: 'Stop'})).toBeOnTheScreen();
 });

@@ -69,7 +69,7 @@ export function Sheet(props: SheetProps) {
   // On iOS, Paper's surface does not shrink its content, so the limit is measured.
   const [{height}, handleLayout] = useMeasuredSize(useSafeAreaFrame());
   const maxHeight = height - insets.top - insets.bottom - 2 * MARGIN;
-  useModalPresence(props.title);
+  useModalPresence(props.title, props.onDismiss);
 
   return (
     <Portal>

@@ -29,18 +29,24 @@ export function connectBatteryCutoff({
 }: Dependencies): Unsubscribe {
   let isOverridden = false;
 
+  function overrideIfLitOnLowBattery() {
+    if (
+      light.getState().session !== null &&
+      !isOverridden &&
+      isBatteryLow(battery.getState())
+    ) {
+      isOverridden = true;
+      notices.show('Your battery is very low. The light will drain it fast.');
+    }
+  }
+
   return combineSubscriptions(
-    light.subscribe(({session}) => {
-      if (
-        session !== null &&
-        !isOverridden &&
-        isBatteryLow(battery.getState())
-      ) {
-        isOverridden = true;
-        notices.show('Your battery is very low. The light will drain it fast.');
+    light.subscribe(overrideIfLitOnLowBattery),
+    battery.subscribe((status, previous) => {
+      // A shortcut can start a light before the level has been read.
+      if (previous.levelPercent === null) {
+        overrideIfLitOnLowBattery();
       }
-    }),
-    battery.subscribe(status => {
       if (isBatteryAboveCutoff(status)) {
         isOverridden = false;
       }
