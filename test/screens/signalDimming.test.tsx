@@ -1,11 +1,12 @@
 import {fireEvent, screen} from '@testing-library/react-native';
+import {BackHandler, Platform} from 'react-native';
 import {
   advanceTimers,
   performAccessibilityAction,
   pressButton,
   runAction,
 } from '../helpers/actions';
-import {openEmergency} from '../helpers/emergency';
+import {openEmergency, sendMessage, typeMessage} from '../helpers/emergency';
 import {renderApp} from '../helpers/renderApp';
 
 const DIMMED_LABEL = 'SOS is on. Wake the screen';
@@ -79,4 +80,34 @@ it('never dims for the steady torch', async () => {
   await advanceTimers(31_000);
 
   expect(screenControl.getState().brightness).toBeNull();
+});
+
+it('dims during a repeating message', async () => {
+  const {screenControl} = await openEmergency();
+  await sendMessage('HI');
+
+  await advanceTimers(30_000);
+
+  expect(screenControl.getState().brightness).toBe(0.1);
+});
+
+it('does not dim while the user types', async () => {
+  const screenControl = await sendSosFor(20_000);
+
+  await typeMessage('north');
+  await advanceTimers(29_000);
+
+  expect(screenControl.getState().brightness).toBeNull();
+});
+
+it('consumes Android back while dimmed', async () => {
+  await sendSosFor(29_999);
+  const platform = jest.replaceProperty(Platform, 'OS', 'android');
+  const addBackListener = jest.spyOn(BackHandler, 'addEventListener');
+
+  await advanceTimers(1);
+  platform.restore();
+
+  const [, handleBack] = addBackListener.mock.lastCall;
+  expect(handleBack()).toBe(true);
 });

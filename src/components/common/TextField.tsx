@@ -1,9 +1,10 @@
-import {useState, type ReactNode} from 'react';
+import {useContext, useState, type ReactNode} from 'react';
 import {StyleSheet, TextInput, View, type TextInputProps} from 'react-native';
 import {useAccent, useTheme} from '../../theme/ThemeContext';
 import {fontFamily, radius, sizes, spacing} from '../../theme/tokens';
 import {FieldMessage} from './FieldMessage';
 import {MAX_FONT_SCALE, Text} from './Text';
+import {TypingContext} from './TypingContext';
 
 interface TextFieldProps extends Omit<TextInputProps, 'style'> {
   label: string;
@@ -20,12 +21,14 @@ export function TextField({
   suffix,
   action,
   message,
+  onChangeText,
   onFocus,
   onBlur,
   ...inputProps
 }: TextFieldProps) {
   const {colors, isDark} = useTheme();
   const accent = useAccent();
+  const reportTyping = useContext(TypingContext);
   const [isFocused, setIsFocused] = useState(false);
 
   return (
@@ -47,6 +50,10 @@ export function TextField({
           returnKeyType="done"
           cursorColor={accent.foreground}
           {...inputProps}
+          onChangeText={text => {
+            reportTyping?.();
+            onChangeText?.(text);
+          }}
           onFocus={event => {
             setIsFocused(true);
             onFocus?.(event);

@@ -1,6 +1,12 @@
 import Radio from 'lucide-react-native/icons/radio';
 import {useEffect} from 'react';
-import {Keyboard, Pressable, StyleSheet} from 'react-native';
+import {
+  BackHandler,
+  Keyboard,
+  Platform,
+  Pressable,
+  StyleSheet,
+} from 'react-native';
 import type {LightRequest} from '../../domain/light/lightSession';
 import {useKeepAwake} from '../../hooks/useKeepAwake';
 import {ThemeContext} from '../../theme/ThemeContext';
@@ -24,6 +30,17 @@ export function DimmedScreen({request, onWake}: DimmedScreenProps) {
   const title = `${LIGHT_NAMES[request.mode]} is on`;
   useKeepAwake(true, DIMMED_BRIGHTNESS);
   useEffect(() => Keyboard.dismiss(), []);
+
+  // A stray back gesture would leave the app, which ends the signal.
+  useEffect(() => {
+    if (Platform.OS === 'android') {
+      const subscription = BackHandler.addEventListener(
+        'hardwareBackPress',
+        () => true,
+      );
+      return () => subscription.remove();
+    }
+  }, []);
 
   return (
     <ThemeContext value={darkTheme}>

@@ -3,6 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import {isRepeatingLedSignal} from '../../domain/light/lightSession';
 import {useIdleTimeout} from '../../hooks/useIdleTimeout';
 import {useLightSession} from '../../hooks/useLightSession';
+import {TypingContext} from '../common/TypingContext';
 import {DimmedScreen} from './DimmedScreen';
 
 const DIM_TIMEOUT_MS = 30_000;
@@ -28,7 +29,7 @@ export function SignalDimmer({children}: {children: ReactNode}) {
         onStartShouldSetResponderCapture={observeTouch}
         style={styles.content}
       >
-        {children}
+        <TypingContext value={reportActivity}>{children}</TypingContext>
       </View>
       {isIdle && session && (
         <DimmedScreen request={session.request} onWake={reportActivity} />
