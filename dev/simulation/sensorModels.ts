@@ -27,7 +27,7 @@ const DIFFERENTIATION_STEP_S = 0.001;
 
 type SensorModel = (
   environment: Environment,
-  timeS: number,
+  timeSec: number,
 ) => readonly number[];
 
 /** Adds triangular noise of at most `amplitude`. */
@@ -37,15 +37,15 @@ function addNoise(values: readonly number[], amplitude: number) {
   );
 }
 
-function computeSine(frequencyHz: number, timeS: number, phaseRad = 0) {
-  return Math.sin(2 * Math.PI * frequencyHz * timeS + phaseRad);
+function computeSine(frequencyHz: number, timeSec: number, phaseRad = 0) {
+  return Math.sin(2 * Math.PI * frequencyHz * timeSec + phaseRad);
 }
 
-function computePose(environment: Environment, timeS: number): Pose {
+function computePose(environment: Environment, timeSec: number): Pose {
   const computeSway = (frequencyHz: number) =>
     environment.handMovement *
-    (computeSine(frequencyHz, timeS) +
-      0.3 * computeSine(frequencyHz * 2.7, timeS));
+    (computeSine(frequencyHz, timeSec) +
+      0.3 * computeSine(frequencyHz * 2.7, timeSec));
   return {
     headingDeg: environment.headingDeg + 20 * computeSway(0.13),
     pitchDeg: environment.pitchDeg + 4 * computeSway(0.31),
@@ -53,17 +53,18 @@ function computePose(environment: Environment, timeS: number): Pose {
   };
 }
 
-const simulateAccelerometer: SensorModel = (environment, timeS) => {
+const simulateAccelerometer: SensorModel = (environment, timeSec) => {
   const {vibrationHz, vibrationMps2, handMovement} = environment;
-  const liftMps2 = 3 * handMovement * computeSine(0.9, timeS);
+  const liftMps2 = 3 * handMovement * computeSine(0.9, timeSec);
   const gravity = rotateToDevice(
     [0, 0, STANDARD_GRAVITY_MPS2 + liftMps2],
-    computePose(environment, timeS),
+    computePose(environment, timeSec),
   );
   const vibration: Vector3 = [
-    0.35 * computeSine(vibrationHz, timeS, 1),
-    0.15 * computeSine(vibrationHz, timeS, 2),
-    computeSine(vibrationHz, timeS) + 0.2 * computeSine(2 * vibrationHz, timeS),
+    0.35 * computeSine(vibrationHz, timeSec, 1),
+    0.15 * computeSine(vibrationHz, timeSec, 2),
+    computeSine(vibrationHz, timeSec) +
+      0.2 * computeSine(2 * vibrationHz, timeSec),
   ];
   return addNoise(
     addVectors(gravity, scaleVector(vibration, vibrationMps2)),
@@ -72,9 +73,9 @@ const simulateAccelerometer: SensorModel = (environment, timeS) => {
 };
 
 /** The angular velocity is half the sum of (de/dt × e) over the world's axes e. */
-const simulateGyroscope: SensorModel = (environment, timeS) => {
-  const pose = computePose(environment, timeS);
-  const nextPose = computePose(environment, timeS + DIFFERENTIATION_STEP_S);
+const simulateGyroscope: SensorModel = (environment, timeSec) => {
+  const pose = computePose(environment, timeSec);
+  const nextPose = computePose(environment, timeSec + DIFFERENTIATION_STEP_S);
   const sum = WORLD_AXES.map(axis =>
     computeCrossProduct(
       rotateToDevice(axis, nextPose),
@@ -84,8 +85,11 @@ const simulateGyroscope: SensorModel = (environment, timeS) => {
   return addNoise(scaleVector(sum, 0.5 / DIFFERENTIATION_STEP_S), 0.002);
 };
 
-const simulateMagnetometer: SensorModel = (environment, timeS) => {
-  const field = rotateToDevice(EARTH_FIELD_UT, computePose(environment, timeS));
+const simulateMagnetometer: SensorModel = (environment, timeSec) => {
+  const field = rotateToDevice(
+    EARTH_FIELD_UT,
+    computePose(environment, timeSec),
+  );
   const gain = 1 + environment.metalUT / computeMagnitude(EARTH_FIELD_UT);
   return addNoise(scaleVector(field, gain), 0.4);
 };
@@ -96,8 +100,10 @@ export const SENSOR_MODELS: Record<SensorKind, SensorModel> = {
   magnetometer: simulateMagnetometer,
   barometer: ({altitudeM}) =>
     addNoise([SEA_LEVEL_PRESSURE_HPA * computePressureRatio(altitudeM)], 0.03),
-  light: ({lightLux, handMovement}, timeS) => [
-    Math.round(lightLux * (1 + 0.3 * handMovement * computeSine(0.31, timeS))),
+  light: ({lightLux, handMovement}, timeSec) => [
+    Math.round(
+      lightLux * (1 + 0.3 * handMovement * computeSine(0.31, timeSec)),
+    ),
   ],
   proximity: ({isProximityNear}) => [isProximityNear ? 1 : 0],
 };

@@ -5,7 +5,7 @@ import {addBeat, NO_BEATS, type Beats} from '../domain/concert/effects/beats';
 import {useAccessibility} from './useAccessibility';
 import {useFrameAccumulator} from './useFrameAccumulator';
 
-/** The inputs of a banner's effects. Time stands still unless `isRunning`. */
+/** The inputs of a banner's effects. `timeMs` advances only while `isRunning`. */
 export interface BannerClock {
   isRunning: boolean;
   timeMs: SharedValue<number>;

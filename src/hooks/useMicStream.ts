@@ -2,12 +2,11 @@ import {useEffect, useEffectEvent} from 'react';
 import {useStore} from 'zustand';
 import {createMicStream} from '../stores/micStream';
 import {createFeatureStoreHook} from './createFeatureStoreHook';
-import {useIsScreenActive} from './useIsScreenActive';
+import {useIsAppVisible, useIsScreenActive} from './useIsScreenActive';
 import {
   useMissingPermission,
   type MissingPermission,
 } from './useMissingPermission';
-import {useStores} from './useStores';
 
 /** Why no audio arrives. An `interrupted` stream recovers by itself. */
 export type MicProblem = MissingPermission['status'] | 'interrupted';
@@ -37,15 +36,11 @@ export function useMicStream({
   continuesWhenUnfocused = false,
   onSamples,
 }: MicStreamOptions): MicStream {
-  const {lifecycle} = useStores();
   const stream = useSharedMicStream();
   const missingPermission = useMissingPermission('microphone');
   const isInterrupted = useStore(stream, state => state.isInterrupted);
   const isScreenActive = useIsScreenActive();
-  const isAppVisible = useStore(
-    lifecycle,
-    ({appState}) => appState !== 'background',
-  );
+  const isAppVisible = useIsAppVisible();
   const handleSamples = useEffectEvent(onSamples);
   const isRunning =
     isEnabled &&

@@ -2,37 +2,22 @@ import {useMemo} from 'react';
 import uuid from 'react-native-uuid';
 import {normalizeMorseText} from '../domain/morse/normalizeMorseText';
 import {
-  customMessagesEntity,
+  insertMessage,
+  listSendableTexts,
+  MAX_MESSAGE_COUNT,
   type CustomMessage,
-} from '../storage/morseMessages';
+} from '../domain/morse/savedMessages';
+import {customMessagesEntity} from '../storage/morseMessages';
 import {useStoredEntity} from './useStoredEntity';
 import {useStores} from './useStores';
-
-const BUILT_IN_TEXTS = ['HELP', 'INJURED', 'NEED WATER', 'LOST', 'ALL OK'];
-const MAX_MESSAGE_COUNT = 50;
 
 export function useSavedMessages() {
   const {notices} = useStores();
   const {value: messages, update} = useStoredEntity(customMessagesEntity);
+  const sendableTexts = useMemo(() => listSendableTexts(messages), [messages]);
 
-  /** The normalised texts of the user's messages, then the built-in ones. */
-  const sendableTexts = useMemo(
-    () => [
-      ...new Set([
-        ...messages.map(({text}) => normalizeMorseText(text).text),
-        ...BUILT_IN_TEXTS,
-      ]),
-    ],
-    [messages],
-  );
-
-  function insertMessage(message: CustomMessage) {
-    update(others =>
-      [message, ...others].sort(
-        (first, second) =>
-          Date.parse(second.createdAt) - Date.parse(first.createdAt),
-      ),
-    );
+  function addMessage(message: CustomMessage) {
+    update(others => insertMessage(others, message));
   }
 
   function saveMessage(typedText: string) {
@@ -43,7 +28,7 @@ export function useSavedMessages() {
         `You have ${MAX_MESSAGE_COUNT} messages. Delete one to save another.`,
       );
     } else {
-      insertMessage({
+      addMessage({
         id: uuid.v4(),
         text: typedText.trim(),
         createdAt: new Date().toISOString(),
@@ -56,7 +41,7 @@ export function useSavedMessages() {
     update(others => others.filter(({id}) => id !== message.id));
     notices.show('Message deleted.', {
       label: 'Undo',
-      onPress: () => insertMessage(message),
+      onPress: () => addMessage(message),
     });
   }
 

@@ -17,8 +17,8 @@ export function useTorchMode() {
   const [strobeTrigger] = useSetting('strobeTrigger');
   const selectedMode = useStore(light, state => state.selectedMode);
 
-  function startMode(mode: TorchMode) {
-    light.start(mode === 'strobe' ? {mode, trigger: strobeTrigger} : {mode});
+  function createRequest(mode: TorchMode): LightRequest {
+    return mode === 'strobe' ? {mode, trigger: strobeTrigger} : {mode};
   }
 
   function selectMode(mode: TorchMode | 'red') {
@@ -28,13 +28,13 @@ export function useTorchMode() {
     }
     light.selectMode(mode);
     if (runningMode !== undefined && runningMode !== mode) {
-      startMode(mode);
+      light.start(createRequest(mode));
     }
   }
 
   function togglePower() {
     if (runningMode === undefined) {
-      startMode(selectedMode);
+      light.start(createRequest(selectedMode));
     } else {
       light.stop();
     }
@@ -44,5 +44,10 @@ export function useTorchMode() {
     isTorchMode(runningMode) || runningMode === 'morse'
       ? runningMode
       : selectedMode;
-  return {mode, selectMode, togglePower};
+  return {
+    mode,
+    selectedRequest: createRequest(selectedMode),
+    selectMode,
+    togglePower,
+  };
 }

@@ -25,17 +25,20 @@ export function RootNavigator() {
   const screenLightOptions = useScreenLightOptions();
   useInstantAccess(navigationRef);
 
+  function handleStateChange() {
+    trackEvent('screen_viewed', {
+      screen: navigationRef.getCurrentRoute()?.name ?? 'Tabs',
+    });
+    syncRoute();
+  }
+
   return (
     <NavigationContainer
       ref={navigationRef}
       theme={navigationTheme}
       documentTitle={{enabled: false}}
       onReady={syncRoute}
-      onStateChange={() =>
-        trackEvent('screen_viewed', {
-          screen: navigationRef.getCurrentRoute()?.name ?? 'Tabs',
-        })
-      }
+      onStateChange={handleStateChange}
     >
       <Stack.Navigator
         screenOptions={{

@@ -25,6 +25,7 @@ import {
   hexColorSchema,
   parseList,
   parseRecord,
+  timestampSchema,
 } from './schemas';
 import {STORAGE_KEYS} from './storageKeys';
 import type {StoredEntity} from './storedEntity';
@@ -39,10 +40,6 @@ const colorsSchema = v.pipe(
   v.maxLength(MAX_COLOR_COUNT),
 );
 const fractionSchema = createNumberSchema(0, 1);
-const timestampSchema = v.fallback(
-  v.pipe(v.string(), v.isoTimestamp()),
-  new Date(0).toISOString(),
-);
 
 const bannerSchema = v.object({
   text: v.fallback(textSchema, DEFAULTS.text),

@@ -3,8 +3,9 @@ import {
   MAX_MESSAGE_LENGTH,
   normalizeMorseText,
 } from '../domain/morse/normalizeMorseText';
+import type {CustomMessage} from '../domain/morse/savedMessages';
 import {truncateGraphemes} from '../domain/text/graphemes';
-import {parseList, parseRecord} from './schemas';
+import {parseList, parseRecord, timestampSchema} from './schemas';
 import {STORAGE_KEYS} from './storageKeys';
 import type {StoredEntity} from './storedEntity';
 
@@ -19,18 +20,13 @@ const customMessageSchema = v.object({
     typedTextSchema,
     v.check(text => normalizeMorseText(text).text !== ''),
   ),
-  createdAt: v.fallback(
-    v.pipe(v.string(), v.isoTimestamp()),
-    new Date(0).toISOString(),
-  ),
+  createdAt: timestampSchema,
 });
 
 const morseDraftSchema = v.object({
   text: v.fallback(typedTextSchema, ''),
   isRepeating: v.fallback(v.boolean(), true),
 });
-
-export type CustomMessage = v.InferOutput<typeof customMessageSchema>;
 
 export const customMessagesEntity: StoredEntity<CustomMessage[]> = {
   key: STORAGE_KEYS.customMessages,

@@ -2,6 +2,11 @@ import * as v from 'valibot';
 
 export const hexColorSchema = v.pipe(v.string(), v.regex(/^#[0-9a-f]{6}$/i));
 
+export const timestampSchema = v.fallback(
+  v.pipe(v.string(), v.isoTimestamp()),
+  new Date(0).toISOString(),
+);
+
 export function createNumberSchema(min: number, max: number) {
   return v.pipe(v.number(), v.minValue(min), v.maxValue(max));
 }

@@ -21,7 +21,7 @@ export interface EntityStore<Value> extends StoreApi<EntityState<Value>> {
 interface Dependencies {
   repository: Repository;
   /** Runs `operation` after all earlier storage operations have finished. */
-  enqueue(operation: () => Promise<void>): Promise<void>;
+  enqueueOperation(operation: () => Promise<void>): Promise<void>;
   onSaveError(): void;
 }
 
@@ -31,7 +31,7 @@ interface Dependencies {
  */
 export function createEntityStore<Value>(
   entity: StoredEntity<Value>,
-  {repository, enqueue, onSaveError}: Dependencies,
+  {repository, enqueueOperation, onSaveError}: Dependencies,
 ): EntityStore<Value> {
   const defaultValue = entity.parse(undefined);
   const store = createStore<EntityState<Value>>(() => ({
@@ -72,10 +72,10 @@ export function createEntityStore<Value>(
     updatersToReplay?.push(updater);
     hasUnsavedChanges = true;
     store.setState({value: updater(getValue())});
-    enqueue(saveLatestValue).catch(onSaveError);
+    enqueueOperation(saveLatestValue).catch(onSaveError);
   }
 
-  enqueue(ensureLoaded).catch(() => store.setState({isLoaded: true}));
+  enqueueOperation(ensureLoaded).catch(() => store.setState({isLoaded: true}));
 
   return {
     ...store,

@@ -11,7 +11,7 @@ export function createPersistence(storage: StoragePort, notices: NoticeStore) {
   const openStores = new Map<StorageKey, Pick<EntityStore<unknown>, 'reset'>>();
   let lastOperation = Promise.resolve();
 
-  function enqueue(operation: () => Promise<void>): Promise<void> {
+  function enqueueOperation(operation: () => Promise<void>): Promise<void> {
     lastOperation = lastOperation.then(operation, operation);
     return lastOperation;
   }
@@ -25,7 +25,11 @@ export function createPersistence(storage: StoragePort, notices: NoticeStore) {
       if (!openStores.has(entity.key)) {
         openStores.set(
           entity.key,
-          createEntityStore(entity, {repository, enqueue, onSaveError}),
+          createEntityStore(entity, {
+            repository,
+            enqueueOperation,
+            onSaveError,
+          }),
         );
       }
       // Each key belongs to one entity, which fixes the type of its store.
@@ -35,7 +39,7 @@ export function createPersistence(storage: StoragePort, notices: NoticeStore) {
     /** Removal is queued behind any write in progress, so nothing reappears. */
     deleteAll(): Promise<void> {
       openStores.forEach(store => store.reset());
-      return enqueue(repository.removeAll);
+      return enqueueOperation(repository.removeAll);
     },
   };
 }

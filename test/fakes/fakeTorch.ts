@@ -49,12 +49,12 @@ export class FakeTorch implements TorchPort {
 
   turnOn(command: TorchCommand) {
     this.calls.push('turnOn');
-    this.enqueue(command, () => this.setLevel(command.level));
+    this.enqueueCommand(command, () => this.setLevel(command.level));
   }
 
   playPattern(command: PatternCommand) {
     this.calls.push('playPattern');
-    this.enqueue(command, () => {
+    this.enqueueCommand(command, () => {
       this.stopPattern = playTimedPattern(command, {
         onStep: step => {
           this.setLevel(isLitStep(step) ? command.level : 0);
@@ -67,7 +67,7 @@ export class FakeTorch implements TorchPort {
 
   turnOff() {
     this.calls.push('turnOff');
-    this.enqueue(null, () => this.setLevel(0));
+    this.enqueueCommand(null, () => this.setLevel(0));
   }
 
   /** Simulates the system or another app taking the LED. */
@@ -75,7 +75,7 @@ export class FakeTorch implements TorchPort {
     this.stopCommand(this.latestCommand, reason);
   }
 
-  private enqueue(command: TorchCommand | null, execute: () => void) {
+  private enqueueCommand(command: TorchCommand | null, execute: () => void) {
     this.latestCommand = command;
     const runCommand = () => {
       this.stopPattern?.();

@@ -4,10 +4,10 @@ import {createReadings} from './sensorReadings';
 export const GRAVITY_MPS2 = 9.80665;
 
 /** Gives a sensor's values at a time in seconds. */
-export type MotionSignal = (timeS: number) => readonly number[];
+export type MotionSignal = (timeSec: number) => readonly number[];
 
-export function computeSine(frequencyHz: number, timeS: number): number {
-  return Math.sin(2 * Math.PI * frequencyHz * timeS);
+export function computeSine(frequencyHz: number, timeSec: number): number {
+  return Math.sin(2 * Math.PI * frequencyHz * timeSec);
 }
 
 /** A phone face up under a constant vertical force. */
@@ -20,10 +20,10 @@ export function createVibration(
   frequencyHz: number,
   amplitudeMps2 = 1,
 ): MotionSignal {
-  return timeS => [
+  return timeSec => [
     0,
     0,
-    GRAVITY_MPS2 + amplitudeMps2 * computeSine(frequencyHz, timeS),
+    GRAVITY_MPS2 + amplitudeMps2 * computeSine(frequencyHz, timeSec),
   ];
 }
 

@@ -149,3 +149,19 @@ describe('live preview', () => {
     expect(findGlyph('E')).toEqual(start);
   });
 });
+
+it.each([
+  ['Text size', 'fontSize', 120],
+  ['Intensity', 'effectIntensity', 0.25],
+  ['Sensitivity', 'sensitivity', 0.8],
+])(
+  'stores the %s slider in the draft’s %s',
+  async (label, fieldName, value) => {
+    const {storage} = await openEditor({effect: 'pulse', beatSync: true});
+
+    await setSlider(label, value);
+
+    const {data} = JSON.parse(storage.items.get('candela.concertDraft'));
+    expect(data[fieldName]).toBe(value);
+  },
+);

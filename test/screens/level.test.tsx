@@ -84,15 +84,23 @@ it('cancels a calibration when the app is left', async () => {
   expectLabel('Roll: 2.0°');
 });
 
-it('resets the zero, and restores it on Undo', async () => {
+it('resets the zero', async () => {
   const device = await renderTool('Level', {calibration: {levelRollOffset: 2}});
   await emitRoll(device, 2);
 
   await pressButton('Reset zero');
   await emitRoll(device, 2);
+
   expectLabel('Roll: 2.0°');
+});
+
+it('restores a reset zero on Undo', async () => {
+  const device = await renderTool('Level', {calibration: {levelRollOffset: 2}});
+  await emitRoll(device, 2);
+  await pressButton('Reset zero');
 
   await pressButton('Undo');
   await emitRoll(device, 2);
+
   expectLabel('Roll: 0.0°');
 });

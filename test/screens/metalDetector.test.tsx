@@ -22,10 +22,15 @@ async function openDetector(fieldUT: number) {
   return device;
 }
 
-it('asks for a baseline and states its limit on first use', async () => {
+it('asks for a baseline on first use', async () => {
   await emitField(await renderTool('Metal Detector'), 48);
 
   expectLabel('No baseline yet: 48 µT');
+});
+
+it('states that it cannot show that drilling is safe', async () => {
+  await emitField(await renderTool('Metal Detector'), 48);
+
   expect(
     screen.getByText(
       'Finds a stud by its screws. It cannot show that drilling is safe.',

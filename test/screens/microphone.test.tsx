@@ -40,10 +40,15 @@ it('starts on return from granting the permission in the settings', async () => 
   expect(mic.isRecording).toBe(true);
 });
 
-it('says when the device has no microphone, and lets the screen sleep', async () => {
-  const {screenControl} = await openWithPermission('unavailable');
+it('says when the device has no microphone', async () => {
+  await openWithPermission('unavailable');
 
   expect(screen.getByText('Microphone not available')).toBeOnTheScreen();
+});
+
+it('lets the screen sleep without a microphone', async () => {
+  const {screenControl} = await openWithPermission('unavailable');
+
   expect(screenControl.getState().isKeptAwake).toBe(false);
 });
 

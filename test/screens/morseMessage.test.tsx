@@ -1,7 +1,9 @@
 import {screen} from '@testing-library/react-native';
 import {
   advanceTimers,
+  openTab,
   pressButton,
+  selectOption,
   setSlider,
   toggleSwitch,
 } from '../helpers/actions';
@@ -153,4 +155,25 @@ it('shows the battery level and charging state', async () => {
   await openEmergency({battery: {levelPercent: 42, isCharging: true}});
 
   expect(screen.getByText('42% · Charging')).toBeOnTheScreen();
+});
+
+it('says that locking the phone stops the signal', async () => {
+  await openEmergency();
+
+  expect(
+    screen.getByText('Locking the phone stops the signal.'),
+  ).toBeOnTheScreen();
+});
+
+it('keeps a message’s timer when Repeat is toggled', async () => {
+  await openEmergency();
+  await sendMessage('HELP');
+  await openTab('Light');
+  await pressButton('Timer off');
+  await selectOption('5 min');
+  await openTab('Emergency');
+
+  await toggleSwitch('Repeat');
+
+  expect(screen.getByText('Morse signal is on · 5:00')).toBeOnTheScreen();
 });

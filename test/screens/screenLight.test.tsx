@@ -3,6 +3,7 @@ import {BackHandler} from 'react-native';
 import {getAnimatedStyle} from 'react-native-reanimated';
 import {
   advanceTimers,
+  openTab,
   pressButton,
   runAction,
   selectOption,
@@ -115,7 +116,32 @@ it('reapplies brightness when the app becomes active again', async () => {
   expect(screenControl.getState().brightness).toBe(1);
 });
 
+it('leaves no route behind when a notice navigates over it', async () => {
+  const {lifecycle} = await renderApp();
+  await openTab('Concert');
+  await pressButton('Save favourite');
+  await openTab('Light');
+  await pressButton('Screen light');
+  await pressButton('View');
+  await runAction(() => lifecycle.setState('background'));
+  await runAction(() => lifecycle.setState('active'));
+
+  await pressButton('Back');
+
+  expect(screen.getByRole('button', {name: 'Turn on'})).toBeOnTheScreen();
+});
+
 describe('red light', () => {
+  it('is available without a torch', async () => {
+    await renderApp({hasTorch: false});
+
+    await pressButton('Red light');
+
+    expect(screen.getByTestId('light-fill')).toHaveStyle({
+      backgroundColor: '#ff0000',
+    });
+  });
+
   it('sets the backlight from its slider', async () => {
     const {screenControl} = await renderApp();
     await selectOption('Red');

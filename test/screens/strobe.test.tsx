@@ -117,3 +117,21 @@ it('costs one native call and no React commit while it runs', async () => {
   expect(torch.calls).toEqual(['playPattern']);
   expect(profiler.commitCount).toBe(0);
 });
+
+it('draws the 16 edges of one second at 8 Hz', async () => {
+  await openStrobe({strobeHz: 8});
+
+  expect(
+    screen.getByTestId('strobe-waveform').props.d.match(/V/g),
+  ).toHaveLength(16);
+});
+
+it('restarts the strobe on Retry after its torch call failed', async () => {
+  const {torch} = await openStrobe({}, {torch: {failure: 'failed'}});
+  await pressButton('Start strobe');
+  torch.failure = null;
+
+  await pressButton('Retry');
+
+  expect(torch.calls).toEqual(['playPattern', 'turnOff', 'playPattern']);
+});

@@ -25,6 +25,7 @@ function listInaccessibleControls(page: AppDriver['page']) {
     )
     .evaluateAll(controls =>
       controls
+        .filter(control => !control.closest('[aria-hidden=true]'))
         .map(({ariaLabel, offsetWidth, offsetHeight}) => ({
           label: ariaLabel,
           size: Math.min(offsetWidth, offsetHeight),

@@ -6,6 +6,7 @@ import {WALK_ACTIONS} from './walkActions';
 const STEP_COUNT = Number(process.env.WALK_STEPS ?? 300);
 const SEED = Number(process.env.WALK_SEED ?? 1);
 const TIMEOUT_PER_STEP_MS = 3000;
+const TORCH_LATENCY_MS = 30;
 
 const FAVOURITES = ['first', 'second'].map(id => ({id, text: id}));
 
@@ -21,6 +22,15 @@ function createPicker() {
 function readFavouriteIds({storage}) {
   return JSON.parse(storage.items.get('candela.favourites')).data.map(
     ({id}) => id,
+  );
+}
+
+/** Every light session keeps the screen awake, and none runs in the background. */
+function hasOrphanedLed({lifecycle, screenControl, torch}) {
+  return (
+    torch.isOn &&
+    (lifecycle.getState() === 'background' ||
+      !screenControl.getState().isKeptAwake)
   );
 }
 
@@ -45,19 +55,25 @@ it(
     const pick = createPicker();
     const device = await renderApp({
       favourites: FAVOURITES,
-      torch: {latencyMs: 30},
+      torch: {latencyMs: TORCH_LATENCY_MS},
     });
     const savedIds = new Set();
+    const orphanedLedSteps = [];
 
     for (let stepIndex = 0; stepIndex < STEP_COUNT; stepIndex++) {
       readFavouriteIds(device).forEach(id => savedIds.add(id));
       await runAction(() => pick(WALK_ACTIONS)(device, pick));
-      await advanceTimers(pick([0, 0, 20, 80, 300]));
+      const waitMs = pick([0, 0, 20, 80, 300]);
+      await advanceTimers(waitMs);
+      if (waitMs > 2 * TORCH_LATENCY_MS && hasOrphanedLed(device)) {
+        orphanedLedSteps.push(stepIndex);
+      }
     }
     await turnOffFromLightTab(device);
 
     expect({
       errors: logError.mock.calls,
+      orphanedLedSteps,
       isLedOn: device.torch.isOn,
       screen: device.screenControl.getState(),
       sensorStreams: [...device.sensors.streams.keys()],
@@ -69,6 +85,7 @@ it(
       ),
     }).toEqual({
       errors: [],
+      orphanedLedSteps: [],
       isLedOn: false,
       screen: {isKeptAwake: false, brightness: null},
       sensorStreams: [],

@@ -1,4 +1,4 @@
-import type {ReactNode, Ref} from 'react';
+import type {ReactNode} from 'react';
 import {KeyboardAvoidingView, ScrollView, StyleSheet, View} from 'react-native';
 import {Divider} from 'react-native-paper';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
@@ -14,7 +14,6 @@ interface ScreenProps extends ScreenHeaderProps {
   footer?: ReactNode;
   /** False when `children` is a list that scrolls by itself. */
   isScrollable?: boolean;
-  scrollRef?: Ref<ScrollView>;
 }
 
 /** The frame of every portrait screen: safe areas, header, keyboard and scrolling. */
@@ -23,7 +22,6 @@ export function Screen({
   backdrop,
   footer,
   isScrollable = true,
-  scrollRef,
   ...headerProps
 }: ScreenProps) {
   const {colors} = useTheme();
@@ -48,7 +46,6 @@ export function Screen({
         </View>
         {isScrollable ? (
           <ScrollView
-            ref={scrollRef}
             alwaysBounceVertical={false}
             keyboardShouldPersistTaps="handled"
             showsVerticalScrollIndicator={false}

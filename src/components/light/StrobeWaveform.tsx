@@ -28,6 +28,7 @@ export function StrobeWaveform({frequencyHz}: {frequencyHz: number}) {
     <View onLayout={handleLayout}>
       <Svg width={width} height={HEIGHT}>
         <Path
+          testID="strobe-waveform"
           d={createSquareWavePath(frequencyHz, width)}
           fill={accent.tint}
           stroke={accent.foreground}

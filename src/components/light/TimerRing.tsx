@@ -44,6 +44,7 @@ export const TimerRing = memo(({size, litTickCount}: TimerRingProps) => {
           INNER_RADIUS,
           OUTER_RADIUS,
         )}
+        testID="timer-ring"
         stroke={accent.foreground}
       />
     </Svg>

@@ -3,6 +3,7 @@ import {ScrollView, StyleSheet, View} from 'react-native';
 import {useStore} from 'zustand';
 import {useSetting} from '../../hooks/useSetting';
 import {useStores} from '../../hooks/useStores';
+import {useTorchMode} from '../../hooks/useTorchMode';
 import {colorSwatches, spacing} from '../../theme/tokens';
 import {ColorField} from '../common/ColorField';
 import {ColorSwatch} from '../common/ColorSwatch';
@@ -18,23 +19,24 @@ const PRESETS = [white, warmWhite, pink, violet, blue, green];
 export function ColorLight() {
   const {light, settings} = useStores();
   const isFallback = useStore(light, state => state.ledFailure !== null);
+  const {selectedRequest} = useTorchMode();
   const [storedColor] = useSetting('lastScreenColor');
   const [isStoredRainbow] = useSetting('isScreenRainbow');
   const [isFullscreen, setIsFullscreen] = useSetting('isScreenFullscreen');
-  const [hasPicked, setHasPicked] = useState(false);
+  const [hasSelectedColor, setHasSelectedColor] = useState(false);
 
   // In place of the torch the screen starts white, whatever colour was last used.
-  const isWhiteForced = isFallback && !hasPicked;
+  const isWhiteForced = isFallback && !hasSelectedColor;
   const color = isWhiteForced ? white.color : storedColor;
   const isRainbow = !isWhiteForced && isStoredRainbow;
 
-  function pickColor(lastScreenColor: string) {
-    setHasPicked(true);
+  function selectColor(lastScreenColor: string) {
+    setHasSelectedColor(true);
     settings.merge({lastScreenColor, isScreenRainbow: false});
   }
 
-  function pickRainbow() {
-    setHasPicked(true);
+  function selectRainbow() {
+    setHasSelectedColor(true);
     settings.merge({isScreenRainbow: true});
   }
 
@@ -53,7 +55,7 @@ export function ColorLight() {
         )
       }
     >
-      <LedFailureCallout ledRequest={{mode: 'steady'}} />
+      <LedFailureCallout ledRequest={selectedRequest} />
       <ScrollView
         horizontal
         showsHorizontalScrollIndicator={false}
@@ -62,7 +64,7 @@ export function ColorLight() {
         <ColorSwatch
           label="Rainbow"
           isSelected={isRainbow}
-          onPress={pickRainbow}
+          onPress={selectRainbow}
         >
           <RainbowDisc />
         </ColorSwatch>
@@ -72,11 +74,11 @@ export function ColorLight() {
             label={preset.name}
             color={preset.color}
             isSelected={!isRainbow && preset.color === color}
-            onPress={() => pickColor(preset.color)}
+            onPress={() => selectColor(preset.color)}
           />
         ))}
       </ScrollView>
-      <ColorField color={color} onChange={pickColor} />
+      <ColorField color={color} onChange={selectColor} />
       <View style={styles.lastRow}>
         <SwitchRow
           label="Fullscreen"

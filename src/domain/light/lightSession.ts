@@ -77,6 +77,20 @@ export function isIllumination(request: LightRequest): boolean {
     : !isSignal(request) && request.mode !== 'key';
 }
 
+/** True if `next` keeps the countdown of `running`, which it replaces. */
+export function continuesCountdown(
+  running: LightRequest,
+  next: LightRequest,
+): boolean {
+  if (running.mode === 'morse' && next.mode === 'morse') {
+    return running.text === next.text;
+  }
+  return (
+    (running.mode === 'sos' && next.mode === 'sos') ||
+    (isIllumination(running) && isIllumination(next))
+  );
+}
+
 /** Returns the session that replaces `request` without an LED, if any. */
 export function getFallbackSession(request: LightRequest): LightSession | null {
   if (request.mode === 'strobe' && request.trigger === 'banner') {

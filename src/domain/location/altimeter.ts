@@ -1,6 +1,6 @@
 import type {LocationFix} from '../../ports/LocationPort';
 import type {SensorReading} from '../../ports/SensorPort';
-import {MINUTE_MS, SECOND_MS} from '../time';
+import {HOUR_MS, SECOND_MS} from '../time';
 import {isFixStale} from './locationFix';
 
 // The barometric formula of the standard atmosphere.
@@ -11,7 +11,7 @@ const PRESSURE_EXPONENT = 0.1903;
 const MAX_ALTITUDE_ACCURACY_M = 20;
 const MAX_PRESSURE_AGE_MS = 10 * SECOND_MS;
 /** Weather moves a barometric altitude by about 10 m in an hour. */
-const DRIFT_VARIANCE_M2_PER_MS = 10 ** 2 / (60 * MINUTE_MS);
+const DRIFT_VARIANCE_M2_PER_MS = 10 ** 2 / HOUR_MS;
 
 export interface AltimeterReading {
   pressureHpa: number;

@@ -82,7 +82,7 @@ export function createMetalDetector() {
       return isDue;
     },
 
-    /** Discards the field and the trust in the baseline: the phone may have moved. */
+    /** Resets the filter and the baseline's validation: the phone may have moved. */
     restart() {
       fieldFilter = createLowPassFilter(LOW_PASS_ALPHA);
       reading = null;

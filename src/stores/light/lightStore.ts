@@ -34,7 +34,7 @@ export function createLightStore(
     }
   }
 
-  function startAfterWarning(request: LightRequest) {
+  function startOrPromptWarning(request: LightRequest) {
     if (
       request.mode === 'strobe' &&
       !settings.getValue().strobeWarningAccepted
@@ -63,14 +63,14 @@ export function createLightStore(
       ) {
         store.setState({prompt: {kind: 'replaceSos', request}});
       } else {
-        startAfterWarning(request);
+        startOrPromptWarning(request);
       }
     },
 
     /** Starts `request`, asking for the camera again if it was denied. */
     retryLed(request: LightRequest) {
       outputSelector.clearCameraDenial();
-      startAfterWarning(request);
+      startOrPromptWarning(request);
     },
 
     /** Stops or cancels a request of `mode`, and leaves any other alone. */
@@ -91,7 +91,7 @@ export function createLightStore(
         settings.merge({strobeWarningAccepted: true});
       }
       store.setState({prompt: null});
-      startAfterWarning(prompt.request);
+      startOrPromptWarning(prompt.request);
     },
 
     dismissPrompt: () => store.setState({prompt: null}),

@@ -1,6 +1,7 @@
 import {createStore} from 'zustand/vanilla';
 import {createCountdown, type TimerMin} from '../../domain/light/countdown';
 import {
+  continuesCountdown,
   isIllumination,
   type LedFailure,
   type LightRequest,
@@ -34,11 +35,7 @@ export function createSessionStore(settings: EntityStore<Settings>) {
 
   function getNextCountdown(request: LightRequest) {
     const {session, countdown, selectedTimerMin} = store.getState();
-    const isContinuation =
-      session !== null &&
-      (session.request === request ||
-        (isIllumination(session.request) && isIllumination(request)));
-    if (isContinuation) {
+    if (session !== null && continuesCountdown(session.request, request)) {
       return countdown;
     }
     const timerMin = selectedTimerMin ?? settings.getValue().defaultTimerMin;

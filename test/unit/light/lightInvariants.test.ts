@@ -3,10 +3,13 @@ import {createStores} from '../../../src/stores/createStores';
 import {createFakeServices} from '../../fakes/createFakeServices';
 
 const LONGEST_MORSE_GAP_MS = 1400;
+const IDLE_TIMEOUT_MS = 300;
 
 const requestArbitrary = fc.constantFrom(
   {mode: 'steady'},
   {mode: 'strobe', trigger: 'rate'},
+  {mode: 'strobe', trigger: 'music'},
+  {mode: 'strobe', trigger: 'banner'},
   {mode: 'sos'},
   {mode: 'morse', text: 'HI', isRepeating: true},
   {mode: 'key'},
@@ -18,6 +21,10 @@ const requestArbitrary = fc.constantFrom(
 const ACTIONS = {
   start: [requestArbitrary, ({light}, request) => light.start(request)],
   stop: [fc.constant(null), ({light}) => light.stop()],
+  flashOnBeat: [
+    fc.constantFrom(0, 40),
+    ({lightOutput}, delayMs) => lightOutput.flashLed(delayMs, 50),
+  ],
   answerPrompt: [
     fc.boolean(),
     ({light}, isAccepted) =>
@@ -89,7 +96,7 @@ function checkInvariant(assertInvariant) {
           const [, applyAction] = ACTIONS[name];
           await applyAction(stores, argument);
         }
-        await jest.advanceTimersByTimeAsync(3 * latencyMs);
+        await jest.advanceTimersByTimeAsync(IDLE_TIMEOUT_MS);
         await assertInvariant(stores.light.getState(), stores);
       },
     ),
@@ -110,7 +117,7 @@ it('drives the LED only as the one current session requires', () =>
     const expectedByMode = {
       steady: settings.getValue().torchLevel,
       key: 5,
-      strobe: 'flashing',
+      strobe: session?.request.trigger === 'rate' ? 'flashing' : 0,
       sos: 'flashing',
       morse: 'flashing',
     };

@@ -45,9 +45,9 @@ describe('dominant frequency', () => {
         fc.double({min: 0, max: Math.PI, noNaN: true}),
         (rateHz, rateFraction, angleRad) => {
           const expectedHz = rateHz * rateFraction;
-          const signal: MotionSignal = timeS => [
-            Math.cos(angleRad) * computeSine(expectedHz, timeS),
-            Math.sin(angleRad) * computeSine(expectedHz, timeS),
+          const signal: MotionSignal = timeSec => [
+            Math.cos(angleRad) * computeSine(expectedHz, timeSec),
+            Math.sin(angleRad) * computeSine(expectedHz, timeSec),
             GRAVITY_MPS2,
           ];
 
@@ -61,9 +61,9 @@ describe('dominant frequency', () => {
   });
 
   it('is the stronger of two vibrations on different axes', () => {
-    const readings = recordSignal(timeS => [
-      0.5 * computeSine(10, timeS),
-      0.8 * computeSine(47, timeS),
+    const readings = recordSignal(timeSec => [
+      0.5 * computeSine(10, timeSec),
+      0.8 * computeSine(47, timeSec),
       GRAVITY_MPS2,
     ]);
 
@@ -129,10 +129,10 @@ describe('dominant frequency', () => {
   });
 
   it('is absent while the phone is slowly tilted', () => {
-    const readings = recordSignal(timeS => [
+    const readings = recordSignal(timeSec => [
       0,
-      GRAVITY_MPS2 * Math.sin(0.2 * timeS),
-      GRAVITY_MPS2 * Math.cos(0.2 * timeS),
+      GRAVITY_MPS2 * Math.sin(0.2 * timeSec),
+      GRAVITY_MPS2 * Math.cos(0.2 * timeSec),
     ]);
 
     expect(measureFrequencyHz(readings)).toBeNull();

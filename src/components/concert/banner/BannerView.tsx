@@ -37,7 +37,7 @@ export const BannerView = memo(
     const {isMotionReduced} = useAccessibility();
     const {text, direction, fontSize, isStatic} = banner;
     const hasStars = banner.effect === 'sparkle';
-    const hasFlares = hasStars && !isMotionReduced;
+    const hasGlintsAndBursts = hasStars && !isMotionReduced;
 
     return (
       <BannerSurface
@@ -57,10 +57,10 @@ export const BannerView = memo(
           layout={layout}
           scene={scene}
           rainbowStepIndex={rainbowStepIndex}
-          hasGlints={hasFlares}
+          hasGlints={hasGlintsAndBursts}
         />
         {hasStars && <StarLayer depth="near" scene={starScene} />}
-        {hasFlares && banner.beatSync && <Bursts scene={starScene} />}
+        {hasGlintsAndBursts && banner.beatSync && <Bursts scene={starScene} />}
       </BannerSurface>
     );
   },

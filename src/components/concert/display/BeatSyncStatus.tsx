@@ -31,8 +31,8 @@ export function BeatSyncStatus({
   const isListening = mic.status === 'available';
   const isLocked = tempoBpm !== null;
   const hasProblem = !isListening || ledProblem !== null;
-  const tempo = useIdleTimeout(isLocked, STATUS_TIMEOUT_MS);
-  const problem = useIdleTimeout(
+  const tempoTimeout = useIdleTimeout(isLocked, STATUS_TIMEOUT_MS);
+  const problemTimeout = useIdleTimeout(
     useIsScreenActive() && hasProblem,
     STATUS_TIMEOUT_MS,
   );
@@ -40,7 +40,7 @@ export function BeatSyncStatus({
   return (
     <>
       <FadingView
-        isVisible={areControlsVisible || !problem.isIdle}
+        isVisible={areControlsVisible || !problemTimeout.isIdle}
         style={styles.problem}
       >
         <MicCallout mic={mic} />
@@ -63,7 +63,7 @@ export function BeatSyncStatus({
         )}
       </FadingView>
       {isListening && (
-        <FadingView isVisible={areControlsVisible || !tempo.isIdle}>
+        <FadingView isVisible={areControlsVisible || !tempoTimeout.isIdle}>
           <Pill
             icon={isLocked ? Zap : AudioLines}
             label={

@@ -95,8 +95,8 @@ export function getGlintFrame(
   );
   const phase = hashToFraction(seed, 0, CHANNELS.phase);
   const {cycleIndex, progress} = getCycle(timeMs, periodMs, phase);
-  const sincePeak = progress - RISE_FRACTION;
-  if (anchors.length === 0 || sincePeak >= FALL_FRACTION) {
+  const progressSincePeak = progress - RISE_FRACTION;
+  if (anchors.length === 0 || progressSincePeak >= FALL_FRACTION) {
     return HIDDEN_FRAME;
   }
 
@@ -105,18 +105,23 @@ export function getGlintFrame(
     x: (column / GLINT_COUNT - 0.5) * viewport.width,
     y: (hashToFraction(seed, cycleIndex, CHANNELS.y) - 0.5) * viewport.height,
   };
-  const travel = sincePeak * periodMs * track.pointsPerMs;
-  const peakPoint = findNearestAnchor(options, target, distance - travel);
+  const travelDistance = progressSincePeak * periodMs * track.pointsPerMs;
+  const peakPoint = findNearestAnchor(
+    options,
+    target,
+    distance - travelDistance,
+  );
   const level =
-    easeInOut(progress / RISE_FRACTION) - easeInOut(sincePeak / FALL_FRACTION);
+    easeInOut(progress / RISE_FRACTION) -
+    easeInOut(progressSincePeak / FALL_FRACTION);
   return {
-    x: peakPoint.x + travel * track.direction.x,
-    y: peakPoint.y + travel * track.direction.y,
+    x: peakPoint.x + travelDistance * track.direction.x,
+    y: peakPoint.y + travelDistance * track.direction.y,
     scale: interpolateRange(
       [0.1, interpolateRange(SCALE_RANGE, intensity)],
       level,
     ),
-    rotationDeg: sincePeak * SPIN_DEG,
+    rotationDeg: progressSincePeak * SPIN_DEG,
     opacity: Math.min(1, 2 * level),
   };
 }
