@@ -70,7 +70,9 @@ test('render error', async ({page}) => {
   const app = new AppDriver(page);
   await openWithInsets(app);
   await page.evaluate(() =>
-    window.device.battery.setState({levelPercent: Symbol('invalid')}),
+    window.device.battery.setState({
+      levelPercent: {valueOf: () => 50, toString: Symbol},
+    }),
   );
   await captureScreen(app, 'error');
 });
