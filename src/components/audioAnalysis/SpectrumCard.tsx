@@ -22,15 +22,14 @@ const AXIS_LABELS = [
 ];
 const AXIS_LABEL_WIDTH = 40;
 
-function useAnimatedHeights(heights: number[]) {
-  const {isMotionReduced} = useAccessibility();
+function useAnimatedHeights(heights: number[], isInterpolated: boolean) {
   const animatedHeights = useSharedValue(heights);
 
   useEffect(() => {
     animatedHeights.set(
-      isMotionReduced ? heights : withTiming(heights, TIMING_CONFIG),
+      isInterpolated ? withTiming(heights, TIMING_CONFIG) : heights,
     );
-  }, [animatedHeights, heights, isMotionReduced]);
+  }, [animatedHeights, heights, isInterpolated]);
 
   return animatedHeights;
 }
@@ -60,8 +59,10 @@ interface SpectrumCardProps {
 }
 
 export function SpectrumCard({reading, isPaused}: SpectrumCardProps) {
-  const barHeights = useAnimatedHeights(reading.barHeights);
-  const peakHeights = useAnimatedHeights(reading.peakHeights);
+  const {isMotionReduced} = useAccessibility();
+  const barHeights = useAnimatedHeights(reading.barHeights, !isMotionReduced);
+  // Peaks move slowly, so they update per reading and not per frame.
+  const peakHeights = useAnimatedHeights(reading.peakHeights, false);
 
   return (
     <Card style={styles.card}>

@@ -46,7 +46,8 @@ export function FavouriteList({favourites, ...rowActions}: FavouriteListProps) {
         </View>
       }
       initialNumToRender={5}
-      maxToRenderPerBatch={3}
+      maxToRenderPerBatch={1}
+      updateCellsBatchingPeriod={16}
       windowSize={5}
       showsVerticalScrollIndicator={false}
       onLayout={handleLayout}
