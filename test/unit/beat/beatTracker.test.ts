@@ -1,7 +1,9 @@
 import fc from 'fast-check';
+import {createDrumLoop, createTone, whiteNoise} from '../../fakes/audioSignals';
 import {
   computeMaxBeatErrorMs,
   synthesizeDrums,
+  synthesizeLoop,
   synthesizeNoise,
   trackBeats,
 } from '../../helpers/beatSignals';
@@ -13,6 +15,22 @@ function addNoise(samples: Int16Array) {
   return samples.map((sample, index) => sample + noise[index]);
 }
 
+/** Drums and one note per beat at 120 BPM, under a far louder off-beat snare. */
+function synthesizeOffBeatSnare(): Int16Array {
+  const drumLoop = createDrumLoop(120);
+  const notes = [392, 494, 587, 440].map(frequencyHz =>
+    createTone(frequencyHz, [1, 0.5, 0.3]),
+  );
+  function computeSample(sampleIndex: number): number {
+    const timeSec = sampleIndex / 44_100;
+    const note = notes[Math.floor(timeSec / 0.5)](sampleIndex);
+    const snareAgeSec = (timeSec + 0.25) % 0.5;
+    const snare = Math.exp(-snareAgeSec / 0.06) * whiteNoise(sampleIndex);
+    return drumLoop(sampleIndex) + 0.5 * note + 6 * snare;
+  }
+  return synthesizeLoop(computeSample, 2, 8);
+}
+
 describe('beat tracker', () => {
   it('reports each beat once from 3.5 s', () => {
     const {beatTimesMs} = trackBeats(drums);
@@ -22,9 +40,9 @@ describe('beat tracker', () => {
     ]);
   });
 
-  it('settles on any tempo from 90 to 190 BPM within 5 s', () => {
+  it('settles on any tempo from 85 to 190 BPM within 5 s', () => {
     fc.assert(
-      fc.property(fc.integer({min: 90, max: 190}), expectedBpm => {
+      fc.property(fc.integer({min: 85, max: 190}), expectedBpm => {
         const {tempoBpm, beatTimesMs} = trackBeats(
           synthesizeDrums(expectedBpm, 7),
         );
@@ -35,7 +53,7 @@ describe('beat tracker', () => {
           computeMaxBeatErrorMs(settledTimesMs, 60_000 / expectedBpm),
         ).toBeLessThan(30);
       }),
-      {numRuns: 8, examples: [[90], [190]]},
+      {numRuns: 8, examples: [[85], [190]]},
     );
   });
 
@@ -83,6 +101,12 @@ describe('beat tracker', () => {
     const {beatTimesMs} = trackBeats(addNoise(drums));
 
     expect(beatTimesMs).toHaveLength(10);
+    expect(computeMaxBeatErrorMs(beatTimesMs, 500)).toBeLessThan(30);
+  });
+
+  it('follows note changes rather than a louder off-beat snare', () => {
+    const {beatTimesMs} = trackBeats(synthesizeOffBeatSnare());
+
     expect(computeMaxBeatErrorMs(beatTimesMs, 500)).toBeLessThan(30);
   });
 

@@ -3,10 +3,10 @@ import {NOISE_STRENGTH_VARIANCE} from './onsetDetector';
 
 const PHASE_STEP_FRAMES = 0.5;
 /** The weight of each beat relative to the one after it. */
-const COMB_DECAY = 0.93;
+const COMB_DECAY = 0.96;
 /** Phases this close to the locked one get `CONTINUITY_GAIN`. */
 const CONTINUITY_TOLERANCE_BEATS = 0.12;
-const CONTINUITY_GAIN = 1.1;
+const CONTINUITY_GAIN = 1.2;
 /** About 2 s of onsets are compared with the two bars before each of them. */
 const MATCH_FRAME_COUNT = 86;
 const PATTERN_BEAT_COUNT = 8;

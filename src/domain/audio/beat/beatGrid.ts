@@ -1,4 +1,4 @@
-import {CHANGE_DELAY_FRAMES} from './bandChange';
+import {CHANGE_BANDS} from './bandChange';
 import {computePatternMatch, findBeatAgeFrames} from './beatComb';
 import type {OnsetFrame} from './onsetDetector';
 import {createPeriodEstimator} from './periodEstimator';
@@ -10,8 +10,8 @@ const UPDATE_INTERVAL_FRAMES = 12;
 /** Gives note changes about the same variance as onset strengths. */
 const NOTE_CHANGE_WEIGHT = 3;
 /** The confidence needed to lock at sensitivities 0 and 1. */
-const STRICT_CONFIDENCE = 0.2;
-const LENIENT_CONFIDENCE = 0.08;
+const STRICT_CONFIDENCE = 0.14;
+const LENIENT_CONFIDENCE = 0.07;
 /** A lock holds down to this fraction of the confidence that starts it. */
 const RELEASE_RATIO = 0.6;
 const MIN_LOCK_PATTERN_MATCH = 0.25;
@@ -66,7 +66,7 @@ export function createBeatGridEstimator(frameRateHz: number) {
   }
 
   return function updateGrid(
-    {strength, noteChange}: OnsetFrame,
+    {strength, noteChanges}: OnsetFrame,
     frameCount: number,
     sensitivity: number,
   ): BeatGrid | null {
@@ -74,7 +74,9 @@ export function createBeatGridEstimator(frameRateHz: number) {
     strengths[0] = strength;
     accents.copyWithin(1, 0);
     accents[0] = strength;
-    accents[CHANGE_DELAY_FRAMES] += NOTE_CHANGE_WEIGHT * noteChange;
+    CHANGE_BANDS.forEach(({windowFrameCount}, index) => {
+      accents[windowFrameCount - 1] += NOTE_CHANGE_WEIGHT * noteChanges[index];
+    });
     periodEstimator.addFrame(strengths);
     if (
       frameCount % UPDATE_INTERVAL_FRAMES === 0 &&

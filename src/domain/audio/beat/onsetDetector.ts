@@ -1,6 +1,6 @@
 import {createFrameSplitter} from '../../dsp/frameSplitter';
 import {computeMean, createPowerSpectrum} from '../../dsp/powerSpectrum';
-import {createBandChange} from './bandChange';
+import {CHANGE_BANDS, createBandChange} from './bandChange';
 import {createBandFlux} from './bandFlux';
 
 const DECIMATION_FACTOR = 4;
@@ -11,25 +11,14 @@ const HOP_SIZE = 256;
 export const ONSET_HOP_SIZE = HOP_SIZE * DECIMATION_FACTOR;
 /** Seven bands of about an octave, from 43 Hz to 5.5 kHz at 44.1 kHz. */
 const FLUX_EDGE_BINS = [2, 6, 12, 24, 48, 96, 192, 256];
-/** Bass up to 260 Hz, and chords up to 2 kHz. */
-const CHANGE_EDGE_BINS = [2, 12, 96];
 /** The bands of noise are independent; those of music add up to more. */
 export const NOISE_STRENGTH_VARIANCE = FLUX_EDGE_BINS.length - 1;
 
 export interface OnsetFrame {
   /** How sharply the spectrum rose. The mean is about 0. */
   strength: number;
-  /** How much the notes changed `CHANGE_DELAY_FRAMES` earlier. The mean is about 0. */
-  noteChange: number;
-}
-
-function createBands<Band>(
-  edgeBins: number[],
-  createBand: (startBin: number, endBin: number) => Band,
-): Band[] {
-  return edgeBins
-    .slice(1)
-    .map((endBin, index) => createBand(edgeBins[index], endBin));
+  /** How much the notes changed in each of `CHANGE_BANDS`. The means are about 0. */
+  noteChanges: number[];
 }
 
 /**
@@ -39,8 +28,10 @@ function createBands<Band>(
 export function createOnsetDetector(onFrame: (frame: OnsetFrame) => void) {
   const computePowers = createPowerSpectrum(FRAME_SIZE);
   const samples = new Int32Array(FRAME_SIZE);
-  const fluxBands = createBands(FLUX_EDGE_BINS, createBandFlux);
-  const changeBands = createBands(CHANGE_EDGE_BINS, createBandChange);
+  const fluxBands = FLUX_EDGE_BINS.slice(1).map((endBin, index) =>
+    createBandFlux(FLUX_EDGE_BINS[index], endBin),
+  );
+  const changeBands = CHANGE_BANDS.map(createBandChange);
 
   return createFrameSplitter(ONSET_HOP_SIZE, ONSET_HOP_SIZE, hop => {
     samples.copyWithin(0, HOP_SIZE);
@@ -57,10 +48,7 @@ export function createOnsetDetector(onFrame: (frame: OnsetFrame) => void) {
         (sum, computeFlux) => sum + computeFlux(powers, totalPower),
         0,
       ),
-      noteChange: changeBands.reduce(
-        (sum, computeChange) => sum + computeChange(powers),
-        0,
-      ),
+      noteChanges: changeBands.map(computeChange => computeChange(powers)),
     });
   });
 }

@@ -5,11 +5,12 @@ const MIN_TEMPO_BPM = 75;
 const MAX_TEMPO_BPM = 201;
 /** The ratio of adjacent candidate tempos. */
 const TEMPO_STEP_RATIO = 1.003;
-/** A log-normal prior, one octave wide, chooses between a tempo and its double. */
-const PRIOR_CENTER_BPM = 140;
+/** A log-normal prior chooses between a tempo and its double. */
+const PRIOR_CENTER_BPM = 145;
+const PRIOR_WIDTH_OCTAVES = 1.3;
 const BEATS_PER_BAR = 4;
+const THREE_BEAT_WEIGHT = 0.5;
 const CORRELATION_TIME_CONSTANT_SEC = 6;
-const ENERGY_EXPONENT = 1.5;
 const DISCOUNT_FACTOR = 0.7;
 /** Periods within this fraction of the locked one get `CONTINUITY_GAIN`. */
 const CONTINUITY_TOLERANCE = 0.04;
@@ -17,7 +18,7 @@ const CONTINUITY_GAIN = 1.15;
 
 interface PeriodEstimate {
   periodFrames: number;
-  /** The period's correlation above the average candidate's: 0.1 is faint, 0.4 clear. */
+  /** The period's correlation above the average candidate's: 0.1 is faint, 0.2 clear. */
   confidence: number;
 }
 
@@ -25,9 +26,10 @@ interface PeriodEstimate {
 function createCandidates(frameRateHz: number) {
   const candidates = [];
   for (let bpm = MIN_TEMPO_BPM; bpm <= MAX_TEMPO_BPM; bpm *= TEMPO_STEP_RATIO) {
+    const zScore = Math.log2(bpm / PRIOR_CENTER_BPM) / PRIOR_WIDTH_OCTAVES;
     candidates.push({
       periodFrames: (60 * frameRateHz) / bpm,
-      prior: Math.exp(-(Math.log2(bpm / PRIOR_CENTER_BPM) ** 2) / 2),
+      prior: Math.exp(-(zScore ** 2) / 2),
     });
   }
   return candidates;
@@ -54,7 +56,10 @@ export function createPeriodEstimator(frameRateHz: number) {
       0,
       interpolateValue(correlations, periodFrames / 2),
     );
-    return {correlation: sum / 3, score: sum + penalty};
+    // At double the true tempo, three periods end on an off-beat.
+    const bonus =
+      THREE_BEAT_WEIGHT * interpolateValue(correlations, 3 * periodFrames);
+    return {correlation: sum / 3, score: sum + penalty + bonus};
   }
 
   /**
@@ -63,8 +68,8 @@ export function createPeriodEstimator(frameRateHz: number) {
    * scaled down by more than their energy.
    */
   function computeConfidence(prominence: number): number {
-    const energyRatio = Math.max(1, correlations[0] / noiseEnergy);
-    return prominence / (noiseEnergy * energyRatio ** ENERGY_EXPONENT);
+    const energy = Math.max(noiseEnergy, correlations[0]);
+    return prominence / (energy * (1 + Math.log2(energy / noiseEnergy)));
   }
 
   return {
