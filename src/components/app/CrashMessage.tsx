@@ -10,7 +10,7 @@ export function CrashMessage({onRestart}: {onRestart(): void}) {
       <StateMessage
         icon={TriangleAlert}
         title="Something went wrong"
-        message="The light is off, and everything you saved is still here."
+        message="The light is off, and your data is safe."
         action={{label: 'Restart Candela', onPress: onRestart}}
       />
     </View>

@@ -1,4 +1,3 @@
-import {useDeferredValue} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {isBlankText, type Banner} from '../../../domain/concert/banner';
 import {REFERENCE_VIEWPORT} from '../../../domain/concert/viewport';
@@ -16,17 +15,14 @@ export function LivePreview({banner}: {banner: Banner}) {
   const {colors} = useTheme();
   const isBlank = isBlankText(banner.text);
   const clock = useBannerClock(useIsScreenActive() && !isBlank);
-  // The banner mounts after the editor's first paint, so the tab opens at once.
-  const hasPainted = useDeferredValue(true, false);
 
   return (
     <View style={[styles.frame, {borderColor: colors.outline}]}>
-      {isBlank && (
+      {isBlank ? (
         <Text color={darkTheme.colors.supporting}>
           Your message will appear here
         </Text>
-      )}
-      {!isBlank && hasPainted && (
+      ) : (
         <BannerView
           label="Live preview"
           banner={banner}
