@@ -6,7 +6,7 @@ import {Text} from './Text';
 export function CardHeader({label, detail}: {label: string; detail?: string}) {
   return (
     <View style={styles.header}>
-      <Text variant="label" tone="caption" style={styles.label}>
+      <Text variant="label" tone="caption">
         {label}
       </Text>
       <Text variant="supporting" tone="supporting" isTabular>
@@ -21,8 +21,9 @@ const styles = StyleSheet.create({
     minHeight: 20,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.sm,
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
     marginBottom: spacing.sm,
   },
-  label: {flex: 1},
 });
