@@ -57,11 +57,12 @@ async function generateLicenses() {
     .sort()
     .map(readPackageLicense);
   const licensesByName = new Map(
-    [fontLicense, ...packageLicenses].map(entry => [entry.name, entry]),
+    packageLicenses.map(entry => [entry.name, entry]),
   );
-  const licenses = [...licensesByName.values()].sort((first, second) =>
+  const sortedLicenses = [...licensesByName.values()].sort((first, second) =>
     first.name.localeCompare(second.name),
   );
+  const licenses = [fontLicense, ...sortedLicenses];
   fs.writeFileSync(OUTPUT_PATH, `${JSON.stringify(licenses, null, 2)}\n`);
   console.log(`Wrote ${licenses.length} licences to ${OUTPUT_PATH}`);
 }
