@@ -63,17 +63,24 @@ test('draws only red during red light, including a notice', async ({
   await app.selectOption('Red');
   await app.pressButton('Show controls');
 
-  const colors = await page.locator('#phone div').evaluateAll(elements =>
-    elements
-      .filter(element => element.checkVisibility())
-      .map(element => getComputedStyle(element))
-      .flatMap(style => [style.backgroundColor, style.borderTopColor]),
-  );
+  const pngBytes = [...(await page.screenshot())];
+  const maxima = await page.evaluate(async bytes => {
+    const image = await createImageBitmap(new Blob([new Uint8Array(bytes)]));
+    const context = new OffscreenCanvas(image.width, image.height).getContext(
+      '2d',
+    );
+    context.drawImage(image, 0, 0);
+    const {data} = context.getImageData(0, 0, image.width, image.height);
+    const findMaximum = channel =>
+      data.reduce(
+        (max, value, index) =>
+          index % 4 === channel ? Math.max(max, value) : max,
+        0,
+      );
+    return {red: findMaximum(0), green: findMaximum(1), blue: findMaximum(2)};
+  }, pngBytes);
 
-  expect(colors).toContain('rgb(255, 0, 0)');
-  expect(colors.filter(color => !/^rgba?\(\d+, 0, 0[,)]/.test(color))).toEqual(
-    [],
-  );
+  expect(maxima).toEqual({red: 255, green: 0, blue: 0});
 });
 
 test('shows the device panel beside the phone in a desktop window', async ({
