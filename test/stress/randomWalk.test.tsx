@@ -7,6 +7,7 @@ const STEP_COUNT = Number(process.env.WALK_STEPS ?? 300);
 const SEED = Number(process.env.WALK_SEED ?? 1);
 const TIMEOUT_PER_STEP_MS = 3000;
 const TORCH_LATENCY_MS = 30;
+const FRAME_MS = 17;
 
 const FAVOURITES = ['first', 'second'].map(id => ({id, text: id}));
 
@@ -46,6 +47,8 @@ async function turnOffFromLightTab({lifecycle, permissions, shortcuts, torch}) {
   );
   await pressButton('Turn off');
   await advanceTimers(10_000);
+  // Expired notices unmount when that step ends, which requests one more frame.
+  await advanceTimers(FRAME_MS);
 }
 
 it(
