@@ -51,7 +51,7 @@ export function useLocation(): LocationState {
         hasError = true;
         setStatus(reason === 'disabled' ? 'disabled' : 'failed');
         if (reason === 'denied') {
-          permissions.refresh();
+          permissions.refreshStatuses();
         }
       },
     });

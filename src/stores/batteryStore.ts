@@ -12,13 +12,13 @@ export function createBatteryStore(
     isCharging: false,
   }));
 
-  async function refresh() {
+  async function refreshStatus() {
     store.setState(await battery.getStatus());
   }
 
   return {
     ...store,
-    refresh,
+    refreshStatus,
     connect: () =>
       combineSubscriptions(
         battery.subscribe(status => store.setState(status)),
@@ -28,7 +28,7 @@ export function createBatteryStore(
             store.setState({levelPercent: null});
           }
         }),
-        lifecycle.subscribeToForeground(refresh),
+        lifecycle.subscribeToForeground(refreshStatus),
       ),
   };
 }

@@ -41,8 +41,8 @@ export function createStores(services: Services) {
     await Promise.all([
       waitForState(settings, ({isLoaded}) => isLoaded),
       light.loadCapability(),
-      permissions.refresh(),
-      battery.refresh(),
+      permissions.refreshStatuses(),
+      battery.refreshStatus(),
     ]);
     launch.setState({isReady: true});
   }

@@ -20,7 +20,7 @@ export function createPermissionStore(
   }));
   const pendingRequests = new Map<PermissionName, Promise<PermissionStatus>>();
 
-  async function refresh() {
+  async function refreshStatuses() {
     await Promise.all(
       PERMISSION_NAMES.map(async name =>
         store.setState({[name]: await permissions.check(name)}),
@@ -37,7 +37,7 @@ export function createPermissionStore(
 
   return {
     ...store,
-    refresh,
+    refreshStatuses,
     /** Concurrent requests for one permission share one system dialog. */
     request(name: PermissionName): Promise<PermissionStatus> {
       const request = pendingRequests.get(name) ?? sendRequest(name);
@@ -46,7 +46,7 @@ export function createPermissionStore(
     },
     openSettings: () => permissions.openSettings(),
     // The user may have changed a permission in the system settings.
-    connect: () => lifecycle.subscribeToForeground(refresh),
+    connect: () => lifecycle.subscribeToForeground(refreshStatuses),
   };
 }
 
