@@ -32,11 +32,19 @@ export function useCompass(fix: LocationFix | null) {
     hasMagnetometer && accelerometer.status !== 'available'
       ? {sensorName: 'motion sensor', stream: accelerometer}
       : {sensorName: 'magnetic sensor', stream: magnetometer};
+  const isMeasuring = sensor.stream.status === 'available';
+  // The gyroscope is optional, so its status is ignored.
+  useSensorStream({
+    kind: 'gyroscope',
+    rateHz: LOW_PASS_RATE_HZ,
+    isEnabled: isMeasuring,
+    onReadings: measurement.addGyroscopeReadings,
+  });
 
   return {
     /** The sensor whose state explains a null `reading`. */
     sensor,
-    reading: sensor.stream.status === 'available' ? reading : null,
+    reading: isMeasuring ? reading : null,
     declinationDeg: earthField?.declinationDeg ?? null,
   };
 }

@@ -45,8 +45,8 @@ export function useSensorStream({
     });
   }, [streams, kind, rateHz, isRunning]);
 
-  // A failed sensor gets another attempt each time the user returns.
-  useEffect(() => () => setHasFailed(false), [isScreenActive]);
+  // A failed sensor gets another attempt when the user returns or it is re-enabled.
+  useEffect(() => () => setHasFailed(false), [isScreenActive, isEnabled]);
 
   const availableStatus = hasFailed ? 'failed' : 'available';
   return {

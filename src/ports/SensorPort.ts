@@ -15,7 +15,7 @@ export interface SensorReading {
    * barometer in hPa, light in lux, proximity 1 when near and 0 when far.
    */
   values: readonly number[];
-  /** Hardware time from an arbitrary origin. */
+  /** Hardware time from an arbitrary origin, which the vector sensors share. */
   timestampMs: number;
   /** Magnetometer only: 0 (unreliable) to 3 (high). */
   accuracy: number | null;

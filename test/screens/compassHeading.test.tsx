@@ -1,8 +1,14 @@
 import {screen} from '@testing-library/react-native';
 import {getAnimatedStyle} from 'react-native-reanimated';
-import {advanceTimers, runAction, selectOption} from '../helpers/actions';
+import type {FakeServices} from '../fakes/createFakeServices';
+import {
+  advanceTimers,
+  pressButton,
+  runAction,
+  selectOption,
+} from '../helpers/actions';
 import {createFix} from '../helpers/locationFixes';
-import {createPoseValues} from '../helpers/poses';
+import {createPoseValues, createTurnStreams} from '../helpers/poses';
 import {expectLabel, renderTool} from '../helpers/renderTool';
 import {emitSensorValues} from '../helpers/tools';
 
@@ -100,4 +106,61 @@ it('names the motion sensor when only that is missing', async () => {
   await renderTool('Compass', {missingSensors: ['accelerometer']});
 
   expect(screen.getByText(/has no motion sensor/)).toBeOnTheScreen();
+});
+
+describe('during a turn that reaches 180° at 90°/s', () => {
+  /** Delivers batches of 100 ms, with the gyroscope's last. */
+  async function emitTurn({sensors}: FakeServices) {
+    const streams = createTurnStreams();
+    while (streams.gyroscope.length > 0) {
+      await runAction(() => {
+        for (const kind of [
+          'magnetometer',
+          'accelerometer',
+          'gyroscope',
+        ] as const) {
+          sensors.emitReadings(kind, streams[kind].splice(0, 5));
+        }
+      });
+      await advanceTimers(100);
+    }
+  }
+
+  it('shows the heading without lag', async () => {
+    const device = await renderTool('Compass');
+
+    await emitTurn(device);
+
+    expectLabel('Heading 180° magnetic, south');
+  });
+
+  it('shows the lagging heading on a phone without a gyroscope', async () => {
+    const device = await renderTool('Compass', {missingSensors: ['gyroscope']});
+
+    await emitTurn(device);
+
+    expectLabel('Heading 170° magnetic, south');
+  });
+
+  it('shows the lagging heading and no error after the gyroscope fails', async () => {
+    const device = await renderTool('Compass');
+
+    await runAction(() => device.sensors.emitError('gyroscope'));
+    await emitTurn(device);
+
+    expectLabel('Heading 170° magnetic, south');
+    expect(screen.queryByRole('button', {name: 'Try again'})).toBeNull();
+  });
+
+  // On iOS both streams come from one source, so they fail together.
+  it('uses the gyroscope again after retrying a shared failure', async () => {
+    const device = await renderTool('Compass');
+    await runAction(() => device.sensors.emitError('gyroscope'));
+    await runAction(() => device.sensors.emitError('magnetometer'));
+
+    await pressButton('Try again');
+    await emitTurn(device);
+
+    expectLabel('Heading 180° magnetic, south');
+  });
 });

@@ -3,7 +3,10 @@ import {emitAllSensors, listSubscriptions} from '../helpers/allSensors';
 import {renderTool} from '../helpers/renderTool';
 
 describe.each([
-  ['Compass', ['accelerometer', 'barometer', 'location', 'magnetometer']],
+  [
+    'Compass',
+    ['accelerometer', 'barometer', 'gyroscope', 'location', 'magnetometer'],
+  ],
   ['Level', ['accelerometer']],
   ['Metal Detector', ['magnetometer']],
   ['G-Force', ['accelerometer']],

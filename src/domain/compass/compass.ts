@@ -1,6 +1,7 @@
 import type {SensorReading} from '../../ports/SensorPort';
-import {createLowPassFilter} from '../sensors/lowPass';
 import {computeHeadingDeg} from '../sensors/orientation';
+import {createCompensatedLowPassFilter} from './compensatedLowPass';
+import {createGyroscopeHistory} from './gyroscopeHistory';
 
 export const LOW_PASS_ALPHA = 0.15;
 /** Android's SENSOR_STATUS_ACCURACY_MEDIUM. */
@@ -29,13 +30,20 @@ const UNCALIBRATED_READING: CompassReading = {
 
 /** Smooths the vectors, never the angle, which would turn the long way at north. */
 export function createCompass() {
-  const gravityFilter = createLowPassFilter(LOW_PASS_ALPHA);
-  const fieldFilter = createLowPassFilter(LOW_PASS_ALPHA);
+  const gyroscope = createGyroscopeHistory();
+  const gravityFilter = createCompensatedLowPassFilter(
+    LOW_PASS_ALPHA,
+    gyroscope,
+  );
+  const fieldFilter = createCompensatedLowPassFilter(LOW_PASS_ALPHA, gyroscope);
   let isCalibrated = true;
   let isImplausible = false;
 
   return {
     addAccelerometerReadings: gravityFilter.addReadings,
+
+    /** Optional: these readings only remove the filters' lag during a turn. */
+    addGyroscopeReadings: gyroscope.addReadings,
 
     /** `expectedFieldUT` is the Earth's field at the location, if that is known. */
     addMagnetometerReadings(
