@@ -11,6 +11,7 @@ import type {LocationFix} from '../../src/ports/LocationPort';
 import type {SensorKind} from '../../src/ports/SensorPort';
 import type {Environment} from './environment';
 import {rotateToDevice, type Pose} from './pose';
+import {computeRemainingAngleDeg, type PoseChange} from './poseChanges';
 
 // The simulated phone is in the Bernese Alps on a day of high pressure.
 const LATITUDE_DEG = 46.55812;
@@ -25,8 +26,13 @@ const WORLD_AXES: Vector3[] = [
 ];
 const DIFFERENTIATION_STEP_S = 0.001;
 
+export interface SimulationState extends Environment {
+  /** The recent changes that lead to the environment's pose. */
+  poseChanges: PoseChange[];
+}
+
 type SensorModel = (
-  environment: Environment,
+  environment: SimulationState,
   timeSec: number,
 ) => readonly number[];
 
@@ -41,15 +47,18 @@ function computeSine(frequencyHz: number, timeSec: number, phaseRad = 0) {
   return Math.sin(2 * Math.PI * frequencyHz * timeSec + phaseRad);
 }
 
-function computePose(environment: Environment, timeSec: number): Pose {
+function computePose(environment: SimulationState, timeSec: number): Pose {
+  const computeAngleDeg = (angleName: keyof Pose) =>
+    environment[angleName] -
+    computeRemainingAngleDeg(environment.poseChanges, angleName, timeSec);
   const computeSway = (frequencyHz: number) =>
     environment.handMovement *
     (computeSine(frequencyHz, timeSec) +
       0.3 * computeSine(frequencyHz * 2.7, timeSec));
   return {
-    headingDeg: environment.headingDeg + 20 * computeSway(0.13),
-    pitchDeg: environment.pitchDeg + 4 * computeSway(0.31),
-    rollDeg: environment.rollDeg + 4 * computeSway(0.43),
+    headingDeg: computeAngleDeg('headingDeg') + 20 * computeSway(0.13),
+    pitchDeg: computeAngleDeg('pitchDeg') + 4 * computeSway(0.31),
+    rollDeg: computeAngleDeg('rollDeg') + 4 * computeSway(0.43),
   };
 }
 

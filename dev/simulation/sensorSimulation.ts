@@ -2,12 +2,9 @@ import {createStore} from 'zustand/vanilla';
 import {SECOND_MS} from '../../src/domain/time';
 import type {SensorKind, SensorReading} from '../../src/ports/SensorPort';
 import type {FakeServices} from '../../test/fakes/createFakeServices';
-import {
-  DEFAULT_ENVIRONMENT,
-  type Environment,
-  type EnvironmentStore,
-} from './environment';
-import {SENSOR_MODELS, simulateFix} from './sensorModels';
+import {DEFAULT_ENVIRONMENT, type EnvironmentStore} from './environment';
+import {addPoseChange, type PoseChange} from './poseChanges';
+import {SENSOR_MODELS, simulateFix, type SimulationState} from './sensorModels';
 
 const BATCH_INTERVAL_MS = 50;
 const FIX_INTERVAL_MS = 1000;
@@ -20,7 +17,7 @@ function createSampler(kind: SensorKind, rateHz: number) {
   let timestampMs = performance.now();
   let previousValue: number | undefined;
 
-  return function takeReadings(environment: Environment) {
+  return function takeReadings(environment: SimulationState) {
     const nowMs = performance.now();
     const accuracy =
       kind === 'magnetometer' ? environment.magnetometerAccuracy : null;
@@ -44,6 +41,12 @@ export function startSensorSimulation({
 }: FakeServices): EnvironmentStore {
   const store = createStore(() => DEFAULT_ENVIRONMENT);
   const samplers = new WeakMap<object, ReturnType<typeof createSampler>>();
+  let poseChanges: PoseChange[] = [];
+
+  store.subscribe((endPose, startPose) => {
+    const startSec = performance.now() / SECOND_MS;
+    poseChanges = addPoseChange(poseChanges, {startPose, endPose, startSec});
+  });
 
   function emitBatches() {
     const environment = store.getState();
@@ -52,7 +55,7 @@ export function startSensorSimulation({
         samplers.get(stream) ?? createSampler(kind, stream.rateHz);
       samplers.set(stream, takeReadings);
       const readings = environment.areSensorsReporting
-        ? takeReadings(environment)
+        ? takeReadings({...environment, poseChanges})
         : [];
       if (readings.length > 0) {
         sensors.emitReadings(kind, readings);
