@@ -4,8 +4,9 @@ import OctagonAlert from 'lucide-react-native/icons/octagon-alert';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Volume2 from 'lucide-react-native/icons/volume-2';
 import type {ComponentProps} from 'react';
-import {DAY_MS, formatExposure} from '../../domain/audio/noiseExposure';
+import {formatExposure} from '../../domain/audio/noiseExposure';
 import type {SoundReading} from '../../domain/audio/soundMeter';
+import {DAY_MS} from '../../domain/time';
 import {Callout} from '../common/Callout';
 
 function describeExposure(safeExposureMs: number | null): string {

@@ -5,8 +5,6 @@ const CRITERION_LEVEL_DBA = 85;
 const CRITERION_DURATION_MS = 8 * HOUR_MS;
 const EXCHANGE_RATE_DB = 3;
 
-export const DAY_MS = 24 * HOUR_MS;
-
 export const BAND_THRESHOLDS_DB = {loud: 70, harmful: 85, dangerous: 100};
 
 export type SoundBand = 'safe' | keyof typeof BAND_THRESHOLDS_DB;
