@@ -6,7 +6,7 @@ import Animated, {
 import {computeDialPoint} from '../../domain/math/dial';
 import {useTheme} from '../../theme/ThemeContext';
 import {Text} from '../common/Text';
-import {convertDialLength} from '../tools/DialCanvas';
+import {convertDialUnitsToPoints} from '../tools/DialCanvas';
 
 const LABEL_RADIUS = 66;
 const LABEL_SIZE = 36;
@@ -37,7 +37,7 @@ export function CompassLabel({
   }));
   const {x, y} = computeDialPoint(
     angleDeg,
-    convertDialLength(LABEL_RADIUS, dialSize),
+    convertDialUnitsToPoints(LABEL_RADIUS, dialSize),
   );
   const centerOffset = (dialSize - LABEL_SIZE) / 2;
   const isCompact = dialSize < MIN_REGULAR_DIAL_SIZE;

@@ -4,7 +4,7 @@ import {computeBubblePosition} from '../../domain/level/bubble';
 import {createTickPath, listDialAngles} from '../../domain/math/dial';
 import type {Tilt} from '../../domain/sensors/orientation';
 import {useAccent, useTheme} from '../../theme/ThemeContext';
-import {convertDialLength, DialCanvas} from '../tools/DialCanvas';
+import {convertDialUnitsToPoints, DialCanvas} from '../tools/DialCanvas';
 import {DialFrame} from '../tools/DialFrame';
 import {Bubble} from './Bubble';
 
@@ -56,8 +56,8 @@ const VialFace = memo(({size}: {size: number}) => {
 /** The bull's-eye level, for a phone that lies flat. */
 export function RoundVial({size, tilt}: {size: number; tilt: Tilt}) {
   const {x, y} = computeBubblePosition(tilt);
-  const maxOffset = convertDialLength(VIAL_RADIUS - BUBBLE_RADIUS, size);
-  const diameter = convertDialLength(2 * BUBBLE_RADIUS, size);
+  const maxOffset = convertDialUnitsToPoints(VIAL_RADIUS - BUBBLE_RADIUS, size);
+  const diameter = convertDialUnitsToPoints(2 * BUBBLE_RADIUS, size);
 
   return (
     <DialFrame size={size}>

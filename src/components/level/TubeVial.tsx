@@ -4,7 +4,7 @@ import Svg, {Defs, LinearGradient, Path, Rect, Stop} from 'react-native-svg';
 import {computeBubbleTravel} from '../../domain/level/bubble';
 import type {Size} from '../../hooks/useMeasuredSize';
 import {useAccent, useTheme} from '../../theme/ThemeContext';
-import {convertDialLength} from '../tools/DialCanvas';
+import {convertDialUnitsToPoints} from '../tools/DialCanvas';
 import {Bubble} from './Bubble';
 
 const CANVAS_HEIGHT = 50;
@@ -44,17 +44,20 @@ const TubeFace = memo((size: Size) => {
 
 /** The tube level, for a phone that stands on an edge. */
 export function TubeVial({width, rollDeg}: {width: number; rollDeg: number}) {
-  const maxOffset = convertDialLength((TUBE.width - BUBBLE_WIDTH) / 2, width);
+  const maxOffset = convertDialUnitsToPoints(
+    (TUBE.width - BUBBLE_WIDTH) / 2,
+    width,
+  );
 
   return (
     <View style={styles.tube}>
       <TubeFace
         width={width}
-        height={convertDialLength(CANVAS_HEIGHT, width)}
+        height={convertDialUnitsToPoints(CANVAS_HEIGHT, width)}
       />
       <Bubble
-        width={convertDialLength(BUBBLE_WIDTH, width)}
-        height={convertDialLength(BUBBLE_HEIGHT, width)}
+        width={convertDialUnitsToPoints(BUBBLE_WIDTH, width)}
+        height={convertDialUnitsToPoints(BUBBLE_HEIGHT, width)}
         offsetX={computeBubbleTravel(-rollDeg) * maxOffset}
         offsetY={0}
       />

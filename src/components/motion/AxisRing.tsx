@@ -7,7 +7,7 @@ import Animated, {
 import {useAccent} from '../../theme/ThemeContext';
 import {radius as cornerRadius} from '../../theme/tokens';
 import {Text} from '../common/Text';
-import {convertDialLength} from '../tools/DialCanvas';
+import {convertDialUnitsToPoints} from '../tools/DialCanvas';
 import {SweepArc} from '../tools/SweepArc';
 import type {Axis} from './axes';
 
@@ -25,8 +25,8 @@ interface AxisRingProps {
 export const AxisRing = memo(
   ({size, radius, axis, angleDeg}: AxisRingProps) => {
     const accent = useAccent(axis.accentName);
-    const markerSize = convertDialLength(MARKER_DIAMETER, size);
-    const markerOffset = convertDialLength(radius, size);
+    const markerSize = convertDialUnitsToPoints(MARKER_DIAMETER, size);
+    const markerOffset = convertDialUnitsToPoints(radius, size);
     const markerStyle = useAnimatedStyle(() => ({
       transform: [
         {rotate: `${angleDeg.get()}deg`},

@@ -4,7 +4,7 @@ import {Circle, Defs, Path, RadialGradient, Stop} from 'react-native-svg';
 import {computeDialPoint, createTickPath} from '../../domain/math/dial';
 import {useAccent, useTheme} from '../../theme/ThemeContext';
 import {Text} from '../common/Text';
-import {convertDialLength, DialCanvas} from '../tools/DialCanvas';
+import {convertDialUnitsToPoints, DialCanvas} from '../tools/DialCanvas';
 import {ARC_RADIUS, ARC_WIDTH, RANGE_DEG, START_DEG} from './gForceGeometry';
 
 const FACE_RADIUS = 93;
@@ -35,7 +35,7 @@ interface GForceFaceProps {
 export const GForceFace = memo(({size, fullScaleG}: GForceFaceProps) => {
   const {colors} = useTheme();
   const accent = useAccent();
-  const labelRadius = convertDialLength(LABEL_RADIUS, size);
+  const labelRadius = convertDialUnitsToPoints(LABEL_RADIUS, size);
 
   return (
     <>

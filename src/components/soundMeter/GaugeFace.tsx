@@ -13,7 +13,7 @@ import {computeDialPoint} from '../../domain/math/dial';
 import {getAudioColors} from '../../theme/audioColors';
 import {useTheme} from '../../theme/ThemeContext';
 import {Text} from '../common/Text';
-import {convertDialLength} from '../tools/DialCanvas';
+import {convertDialUnitsToPoints} from '../tools/DialCanvas';
 import {DialFrame} from '../tools/DialFrame';
 import {computeGaugeAngleDeg, MAX_GAUGE_DB, MIN_GAUGE_DB} from './gaugeScale';
 
@@ -48,7 +48,7 @@ function GaugeSegment({
 }: GaugeFaceProps & {startDb: number}) {
   const {bands} = getAudioColors(useTheme());
   const centerDb = startDb + SEGMENT_DB / 2;
-  const width = convertDialLength(SEGMENT_WIDTH, size);
+  const width = convertDialUnitsToPoints(SEGMENT_WIDTH, size);
   const animatedStyle = useAnimatedStyle(() => ({
     opacity: clamp((levelDb.get() - startDb) / SEGMENT_DB, UNLIT_OPACITY, 1),
   }));
@@ -59,12 +59,12 @@ function GaugeSegment({
         styles.layer,
         {
           width,
-          height: convertDialLength(SEGMENT_LENGTH, size),
+          height: convertDialUnitsToPoints(SEGMENT_LENGTH, size),
           borderRadius: width / 2,
           backgroundColor: bands[classifyLevel(centerDb)],
           transform: [
             {rotate: `${computeGaugeAngleDeg(centerDb)}deg`},
-            {translateY: -convertDialLength(SEGMENT_RADIUS, size)},
+            {translateY: -convertDialUnitsToPoints(SEGMENT_RADIUS, size)},
           ],
         },
         animatedStyle,
@@ -87,7 +87,7 @@ export const GaugeFace = memo(({size, levelDb}: GaugeFaceProps) => (
     {LABELS_DB.map(labelDb => {
       const {x, y} = computeDialPoint(
         computeGaugeAngleDeg(labelDb),
-        convertDialLength(LABEL_RADIUS, size),
+        convertDialUnitsToPoints(LABEL_RADIUS, size),
       );
       return (
         <Text

@@ -4,7 +4,7 @@ import {formatNumber} from '../../domain/text/formatNumber';
 import {useSpringValue} from '../../hooks/useSpringValue';
 import {spacing} from '../../theme/tokens';
 import {Text} from '../common/Text';
-import {convertDialLength} from '../tools/DialCanvas';
+import {convertDialUnitsToPoints} from '../tools/DialCanvas';
 import {DialFrame} from '../tools/DialFrame';
 import {GaugeFace} from './GaugeFace';
 import {MIN_GAUGE_DB} from './gaugeScale';
@@ -31,7 +31,7 @@ export function SoundGauge({size, reading}: SoundGaugeProps) {
       accessible
       aria-label={`Sound level: ${currentDb === null ? 'no reading' : spokenLevel}`}
       size={size}
-      style={{top: convertDialLength(VERTICAL_OFFSET, size)}}
+      style={{top: convertDialUnitsToPoints(VERTICAL_OFFSET, size)}}
     >
       <GaugeFace size={size} levelDb={levelDb} />
       <View style={styles.readout}>
@@ -39,8 +39,8 @@ export function SoundGauge({size, reading}: SoundGaugeProps) {
         <Text
           variant="reading"
           style={{
-            fontSize: convertDialLength(READING_FONT_SIZE, size),
-            lineHeight: convertDialLength(READING_LINE_HEIGHT, size),
+            fontSize: convertDialUnitsToPoints(READING_FONT_SIZE, size),
+            lineHeight: convertDialUnitsToPoints(READING_LINE_HEIGHT, size),
           }}
         >
           {levelText}

@@ -22,9 +22,12 @@ export function DialCanvas({
   );
 }
 
-/** Converts a length in the coordinates of a `DialCanvas` of `size` to points. */
-export function convertDialLength(length: number, size: number): number {
-  return (length * size) / 200;
+/** A `DialCanvas` of `dialSize` points is 200 dial units wide. */
+export function convertDialUnitsToPoints(
+  dialUnits: number,
+  dialSize: number,
+): number {
+  return (dialUnits * dialSize) / 200;
 }
 
 const styles = StyleSheet.create({
