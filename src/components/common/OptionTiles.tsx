@@ -1,9 +1,9 @@
 import type {LucideIcon} from 'lucide-react-native';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {useAccent, useTheme} from '../../theme/ThemeContext';
 import {radius, sizes, spacing} from '../../theme/tokens';
+import {RadioGroup} from './RadioGroup';
 import {Text} from './Text';
-import {Touchable} from './Touchable';
 
 interface OptionTilesProps<Value> {
   label: string;
@@ -13,36 +13,25 @@ interface OptionTilesProps<Value> {
 }
 
 /** A single choice among a few options, each a tile with an icon. */
-export function OptionTiles<Value>({
-  label,
-  options,
-  value,
-  onChange,
-}: OptionTilesProps<Value>) {
+export function OptionTiles<Value>(props: OptionTilesProps<Value>) {
   const {colors} = useTheme();
   const accent = useAccent();
 
   return (
-    <View role="radiogroup" aria-label={label} style={styles.row}>
-      {options.map(option => {
-        const isSelected = option.value === value;
+    <RadioGroup
+      {...props}
+      style={styles.row}
+      getOptionStyle={isSelected => [
+        styles.tile,
+        {
+          backgroundColor: isSelected ? accent.tint : colors.card,
+          borderColor: isSelected ? accent.outline : colors.outline,
+        },
+      ]}
+      renderOption={(option, isSelected) => {
         const color = isSelected ? accent.foreground : colors.supporting;
         return (
-          <Touchable
-            key={option.label}
-            role="radio"
-            label={option.label}
-            accessibilityHint={label}
-            aria-checked={isSelected}
-            onPress={() => onChange(option.value)}
-            style={[
-              styles.tile,
-              {
-                backgroundColor: isSelected ? accent.tint : colors.card,
-                borderColor: isSelected ? accent.outline : colors.outline,
-              },
-            ]}
-          >
+          <>
             <option.icon size={sizes.icon} color={color} />
             <Text
               variant="supportingStrong"
@@ -52,10 +41,10 @@ export function OptionTiles<Value>({
             >
               {option.label}
             </Text>
-          </Touchable>
+          </>
         );
-      })}
-    </View>
+      }}
+    />
   );
 }
 

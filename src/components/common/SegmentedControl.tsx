@@ -1,8 +1,8 @@
 import {StyleSheet, View, type StyleProp, type ViewStyle} from 'react-native';
 import {useAccent, useTheme} from '../../theme/ThemeContext';
 import {radius, sizes, spacing} from '../../theme/tokens';
+import {RadioGroup} from './RadioGroup';
 import {Text} from './Text';
-import {Touchable} from './Touchable';
 
 interface SegmentedControlProps<Value> {
   label: string;
@@ -13,51 +13,34 @@ interface SegmentedControlProps<Value> {
 }
 
 export function SegmentedControl<Value>({
-  label,
-  options,
-  value,
-  onChange,
   style,
+  ...groupProps
 }: SegmentedControlProps<Value>) {
   const {colors} = useTheme();
   const accent = useAccent();
 
   return (
-    <View
-      role="radiogroup"
-      aria-label={label}
+    <RadioGroup
+      {...groupProps}
       style={[styles.track, {backgroundColor: colors.control}, style]}
-    >
-      {options.map(option => {
-        const isSelected = option.value === value;
-        return (
-          <Touchable
-            key={option.label}
-            role="radio"
-            label={option.label}
-            accessibilityHint={label}
-            aria-checked={isSelected}
-            onPress={() => onChange(option.value)}
-            style={styles.target}
+      getOptionStyle={() => styles.target}
+      renderOption={(option, isSelected) => (
+        <View
+          style={[
+            styles.segment,
+            {backgroundColor: isSelected ? accent.fill : colors.control},
+          ]}
+        >
+          <Text
+            variant="supportingStrong"
+            tone={isSelected ? 'onAccent' : 'supporting'}
+            isCentered
           >
-            <View
-              style={[
-                styles.segment,
-                {backgroundColor: isSelected ? accent.fill : colors.control},
-              ]}
-            >
-              <Text
-                variant="supportingStrong"
-                tone={isSelected ? 'onAccent' : 'supporting'}
-                isCentered
-              >
-                {option.label}
-              </Text>
-            </View>
-          </Touchable>
-        );
-      })}
-    </View>
+            {option.label}
+          </Text>
+        </View>
+      )}
+    />
   );
 }
 
