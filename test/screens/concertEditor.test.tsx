@@ -2,6 +2,7 @@ import {screen} from '@testing-library/react-native';
 import {
   advanceTimers,
   openTab,
+  performAccessibilityAction,
   pressButton,
   selectOption,
   setSlider,
@@ -115,6 +116,22 @@ describe('colours', () => {
     await selectOption('Gradient');
 
     expect(screen.getByText('Hard to read on black')).toBeOnTheScreen();
+  });
+
+  it('announces once that the colour in the picker has become too dark', async () => {
+    const {accessibility} = await openEditor({colors: ['#808080']});
+    await selectOption('Text colour');
+    const slider = screen.getByLabelText('Colour brightness');
+
+    for (let stepIndex = 0; stepIndex < 30; stepIndex++) {
+      await performAccessibilityAction(slider, 'decrement');
+    }
+
+    expect(screen.getByText('Too dark to read')).toBeOnTheScreen();
+    expect(accessibility.announcements).toEqual([
+      'Text colour',
+      'Hard to read on black',
+    ]);
   });
 });
 

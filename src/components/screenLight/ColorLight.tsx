@@ -1,5 +1,5 @@
 import {useState} from 'react';
-import {ScrollView, StyleSheet, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {useStore} from 'zustand';
 import {useSetting} from '../../hooks/useSetting';
 import {useStores} from '../../hooks/useStores';
@@ -7,6 +7,7 @@ import {useTorchMode} from '../../hooks/useTorchMode';
 import {colorSwatches, spacing} from '../../theme/tokens';
 import {ColorField} from '../common/ColorField';
 import {ColorSwatch} from '../common/ColorSwatch';
+import {SwatchRow} from '../common/SwatchRow';
 import {SwitchRow} from '../common/SwitchRow';
 import {LedFailureCallout} from './LedFailureCallout';
 import {LightSurface} from './LightSurface';
@@ -56,10 +57,10 @@ export function ColorLight() {
       }
     >
       <LedFailureCallout ledRequest={selectedRequest} />
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        contentContainerStyle={styles.swatches}
+      <SwatchRow
+        swatches={PRESETS}
+        selectedColor={isRainbow ? null : color}
+        onChange={selectColor}
       >
         <ColorSwatch
           label="Rainbow"
@@ -68,16 +69,7 @@ export function ColorLight() {
         >
           <RainbowDisc />
         </ColorSwatch>
-        {PRESETS.map(preset => (
-          <ColorSwatch
-            key={preset.name}
-            label={preset.name}
-            color={preset.color}
-            isSelected={!isRainbow && preset.color === color}
-            onPress={() => selectColor(preset.color)}
-          />
-        ))}
-      </ScrollView>
+      </SwatchRow>
       <ColorField color={color} onChange={selectColor} />
       <View style={styles.lastRow}>
         <SwitchRow
@@ -91,6 +83,5 @@ export function ColorLight() {
 }
 
 const styles = StyleSheet.create({
-  swatches: {flexGrow: 1, justifyContent: 'space-between', gap: 2},
   lastRow: {marginVertical: -spacing.sm},
 });

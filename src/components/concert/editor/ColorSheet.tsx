@@ -1,4 +1,4 @@
-import {ScrollView, StyleSheet, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {isTooDark} from '../../../domain/concert/colors';
 import {darkTheme} from '../../../theme/themes';
 import {
@@ -9,8 +9,8 @@ import {
 } from '../../../theme/tokens';
 import {Button} from '../../common/Button';
 import {ColorField} from '../../common/ColorField';
-import {ColorSwatch} from '../../common/ColorSwatch';
 import {Sheet} from '../../common/Sheet';
+import {SwatchRow} from '../../common/SwatchRow';
 import {Text} from '../../common/Text';
 import {FONT_STYLE} from '../banner/bannerStyles';
 
@@ -41,7 +41,6 @@ export function ColorSheet({
           ABC
         </Text>
         <Text
-          aria-live="polite"
           variant="supporting"
           color={
             isTooDark(color)
@@ -52,21 +51,11 @@ export function ColorSheet({
           {isTooDark(color) ? 'Too dark to read' : 'Easy to read'}
         </Text>
       </View>
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        contentContainerStyle={styles.swatches}
-      >
-        {SWATCHES.map(swatch => (
-          <ColorSwatch
-            key={swatch.name}
-            label={swatch.name}
-            color={swatch.color}
-            isSelected={swatch.color === color}
-            onPress={() => onChange(swatch.color)}
-          />
-        ))}
-      </ScrollView>
+      <SwatchRow
+        swatches={SWATCHES}
+        selectedColor={color}
+        onChange={onChange}
+      />
       <ColorField color={color} onChange={onChange} hasBrightness />
     </Sheet>
   );
@@ -82,5 +71,4 @@ const styles = StyleSheet.create({
     borderRadius: radius.control,
     backgroundColor: fixedColors.black,
   },
-  swatches: {flexGrow: 1, justifyContent: 'space-between'},
 });
