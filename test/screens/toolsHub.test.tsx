@@ -1,18 +1,9 @@
 import {screen} from '@testing-library/react-native';
 import {pressButton} from '../helpers/actions';
 import {renderTool} from '../helpers/renderTool';
+import {TOOL_TITLES} from '../helpers/toolTitles';
 
-it.each([
-  'Compass',
-  'Level',
-  'Metal Detector',
-  'G-Force',
-  'Gyroscope',
-  'Vibration',
-  'Sound Meter',
-  'Audio Analysis',
-  'Sensor Dashboard',
-])('opens %s from the hub and returns', async title => {
+it.each(TOOL_TITLES)('opens %s from the hub and returns', async title => {
   await renderTool(title);
   expect(screen.getByRole('heading', {name: title})).toBeOnTheScreen();
 
