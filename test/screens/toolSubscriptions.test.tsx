@@ -45,11 +45,12 @@ describe.each([
     expect(device.screenControl.getState().isKeptAwake).toBe(false);
   });
 
-  it('holds no subscription for as long as the app is in the background', async () => {
+  it('releases its hardware and the screen for as long as the app is in the background', async () => {
     const device = await startMeasuring();
 
     await runAction(() => device.lifecycle.setState('background'));
     expect(listSubscriptions(device)).toEqual([]);
+    expect(device.screenControl.getState().isKeptAwake).toBe(false);
     await runAction(() => device.lifecycle.setState('active'));
 
     expect(listSubscriptions(device)).toEqual(expectedSubscriptions);
