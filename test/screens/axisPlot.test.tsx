@@ -2,14 +2,8 @@ import {screen} from '@testing-library/react-native';
 import {pressButton, toggleSwitch} from '../helpers/actions';
 import {createForce} from '../helpers/motionSignals';
 import {openMotionTool} from '../helpers/motionTools';
+import {getPlottedLines} from '../helpers/plots';
 import {expectLabel} from '../helpers/renderTool';
-
-function getPlottedLines() {
-  return screen.root.findAll(
-    node =>
-      node.type === 'RNSVGPath' && /^M[\d ]+(L[\d ]+){3,}$/.test(node.props.d),
-  );
-}
 
 describe('pause', () => {
   async function pauseGForce() {

@@ -1,5 +1,6 @@
 import {screen} from '@testing-library/react-native';
 import {getAnimatedStyle} from 'react-native-reanimated';
+import {Rect} from 'react-native-svg';
 import {advanceTimers, pressButton, runAction} from '../helpers/actions';
 import {createPoseValues} from '../helpers/poses';
 import {restartApp} from '../helpers/renderApp';
@@ -28,6 +29,34 @@ it('moves the bubble of the tube to the high end when on edge', async () => {
   expect(transform[0].translateX).toBeGreaterThan(0);
   expect(screen.getByText('On edge')).toBeOnTheScreen();
   expectLabel('Tilt 2.0°. Right is high');
+});
+
+describe.each([
+  ['flat', {level: [0, 0, 9.81], tilted: [0.5, 0, 9.8]}],
+  ['on edge', {level: [0, 9.81, 0], tilted: [0.5, 9.8, 0]}],
+])('the bubble when %s', (_, {level, tilted}) => {
+  function getBubbleColor() {
+    const [shape] = screen.getByTestId('level-bubble').findAllByType(Rect);
+    return shape.props.fill;
+  }
+
+  it('turns green on reaching level', async () => {
+    const device = await renderTool('Level');
+    await emitSensorValues(device, {accelerometer: tilted});
+
+    await emitSensorValues(device, {accelerometer: level});
+
+    expect(getBubbleColor()).toBe('#4fd98f');
+  });
+
+  it('turns amber on leaving level', async () => {
+    const device = await renderTool('Level');
+    await emitSensorValues(device, {accelerometer: level});
+
+    await emitSensorValues(device, {accelerometer: tilted});
+
+    expect(getBubbleColor()).toBe('#ffb938');
+  });
 });
 
 it('ticks once on reaching level', async () => {
