@@ -2,6 +2,7 @@
 import fs from 'node:fs';
 import {checkBundle} from './checkNative/checkBundle';
 import {checkCodegen} from './checkNative/checkCodegen';
+import {checkManifest} from './checkNative/checkManifest';
 import {checkSyntax} from './checkNative/checkSyntax';
 import {OUTPUT_DIRECTORY} from './checkNative/project';
 
@@ -12,6 +13,7 @@ async function runChecks() {
   const errors = [
     ...(await checkSyntax()),
     ...checkCodegen(),
+    ...checkManifest(),
     ...checkBundle('android'),
     ...checkBundle('ios'),
   ];
