@@ -4,9 +4,12 @@ import {NOISE_STRENGTH_VARIANCE} from './onsetDetector';
 const PHASE_STEP_FRAMES = 0.5;
 /** The weight of each beat relative to the one after it. */
 const COMB_DECAY = 0.96;
-/** Phases this close to the locked one get `CONTINUITY_GAIN`. */
+/** Phases this close to the locked one get `CONTINUITY_BONUS`. */
 const CONTINUITY_TOLERANCE_BEATS = 0.12;
-const CONTINUITY_GAIN = 1.2;
+/** About the accent of one clear beat. */
+const CONTINUITY_BONUS = 6;
+/** Every second beat is an off-beat if its accent is below this fraction of the others'. */
+const OFF_BEAT_ACCENT_RATIO = 0.3;
 /** About 2 s of onsets are compared with the two bars before each of them. */
 const MATCH_FRAME_COUNT = 86;
 const PATTERN_BEAT_COUNT = 8;
@@ -26,6 +29,11 @@ function sumComb(
   return sum;
 }
 
+/** Leaves the two frames that interpolation reads past the last beat. */
+function countBeats(history: Float64Array, periodFrames: number): number {
+  return Math.floor((history.length - 2) / periodFrames);
+}
+
 function isNearWholeBeat(beatCount: number): boolean {
   return (
     Math.abs(beatCount - Math.round(beatCount)) < CONTINUITY_TOLERANCE_BEATS
@@ -38,7 +46,7 @@ export function findBeatAgeFrames(
   periodFrames: number,
   lockedAgeFrames: number | null,
 ): number {
-  const beatCount = Math.floor((accents.length - 2) / periodFrames);
+  const beatCount = countBeats(accents, periodFrames);
   let best = {ageFrames: 0, score: -Infinity};
   for (let step = 0; step < periodFrames / PHASE_STEP_FRAMES; step++) {
     const ageFrames = step * PHASE_STEP_FRAMES;
@@ -46,13 +54,33 @@ export function findBeatAgeFrames(
       lockedAgeFrames !== null &&
       isNearWholeBeat((ageFrames - lockedAgeFrames) / periodFrames);
     const score =
-      sumComb(accents, periodFrames, ageFrames, beatCount) *
-      (isContinuous ? CONTINUITY_GAIN : 1);
+      sumComb(accents, periodFrames, ageFrames, beatCount) +
+      (isContinuous ? CONTINUITY_BONUS : 0);
     if (score > best.score) {
       best = {ageFrames, score};
     }
   }
   return best.ageFrames;
+}
+
+/**
+ * If only every second beat has an accent, the tempo is half of what was found.
+ * Returns the age of the latest accented beat in that case, and null otherwise.
+ */
+export function findHalfTempoAgeFrames(
+  accents: Float64Array,
+  periodFrames: number,
+  ageFrames: number,
+): number | null {
+  const pairCount = countBeats(accents, 2 * periodFrames);
+  const [latestSum, previousSum] = [ageFrames, ageFrames + periodFrames].map(
+    startFrames => sumComb(accents, 2 * periodFrames, startFrames, pairCount),
+  );
+  const strongerSum = Math.max(latestSum, previousSum);
+  if (Math.min(latestSum, previousSum) >= OFF_BEAT_ACCENT_RATIO * strongerSum) {
+    return null;
+  }
+  return latestSum === strongerSum ? ageFrames : ageFrames + periodFrames;
 }
 
 /** Correlates the latest onsets with the pattern of earlier beats: -1 to 1. */

@@ -1,17 +1,20 @@
-import {CHANGE_BANDS} from './bandChange';
-import {computePatternMatch, findBeatAgeFrames} from './beatComb';
+import accentWeights from '../../../assets/accentWeights.generated.json';
+import {ACCENT_DELAY_FRAMES, createAccentModel} from './accentModel';
+import {
+  computePatternMatch,
+  findBeatAgeFrames,
+  findHalfTempoAgeFrames,
+} from './beatComb';
 import type {OnsetFrame} from './onsetDetector';
-import {createPeriodEstimator} from './periodEstimator';
+import {createPeriodEstimator, type PeriodEstimate} from './periodEstimator';
 
 const HISTORY_SEC = 12;
 /** About one bar at the slowest tempo. */
 const WARM_UP_SEC = 3;
 const UPDATE_INTERVAL_FRAMES = 12;
-/** Gives note changes about the same variance as onset strengths. */
-const NOTE_CHANGE_WEIGHT = 3;
 /** The confidence needed to lock at sensitivities 0 and 1. */
-const STRICT_CONFIDENCE = 0.14;
-const LENIENT_CONFIDENCE = 0.07;
+const STRICT_CONFIDENCE = 0.12;
+const LENIENT_CONFIDENCE = 0.06;
 /** A lock holds down to this fraction of the confidence that starts it. */
 const RELEASE_RATIO = 0.6;
 const MIN_LOCK_PATTERN_MATCH = 0.25;
@@ -24,10 +27,10 @@ export interface BeatGrid {
   periodFrames: number;
 }
 
-function computeMinConfidence(sensitivity: number, isLocked: boolean): number {
-  const lockConfidence =
-    STRICT_CONFIDENCE * (LENIENT_CONFIDENCE / STRICT_CONFIDENCE) ** sensitivity;
-  return isLocked ? RELEASE_RATIO * lockConfidence : lockConfidence;
+function computeLockConfidence(sensitivity: number): number {
+  return (
+    STRICT_CONFIDENCE * (LENIENT_CONFIDENCE / STRICT_CONFIDENCE) ** sensitivity
+  );
 }
 
 /**
@@ -36,17 +39,19 @@ function computeMinConfidence(sensitivity: number, isLocked: boolean): number {
  */
 export function createBeatGridEstimator(frameRateHz: number) {
   const periodEstimator = createPeriodEstimator(frameRateHz);
+  const computeAccent = createAccentModel(accentWeights);
   /** Newest first. */
   const strengths = new Float64Array(Math.round(HISTORY_SEC * frameRateHz));
-  /** Onset strengths plus note changes, which together tell beat from off-beat. */
+  /** Newest first, and `ACCENT_DELAY_FRAMES` older than `strengths`. */
   const accents = new Float64Array(strengths.length);
   let grid: BeatGrid | null = null;
 
-  function fitGrid(frameCount: number, sensitivity: number): BeatGrid | null {
-    const {periodFrames, confidence} = periodEstimator.estimatePeriod(
-      grid && grid.periodFrames,
-    );
-    if (confidence < computeMinConfidence(sensitivity, grid !== null)) {
+  /** Returns null if the onsets are not periodic enough to start or hold a lock. */
+  function findPeriod(sensitivity: number): PeriodEstimate | null {
+    const estimate = periodEstimator.estimatePeriod(grid && grid.periodFrames);
+    const {periodFrames, confidence} = estimate;
+    const lockConfidence = computeLockConfidence(sensitivity);
+    if (confidence < RELEASE_RATIO * lockConfidence) {
       return null;
     }
     const patternMatch = computePatternMatch(strengths, periodFrames);
@@ -54,35 +59,48 @@ export function createBeatGridEstimator(frameRateHz: number) {
       periodEstimator.discountEvidence();
       return null;
     }
-    if (grid === null && patternMatch < MIN_LOCK_PATTERN_MATCH) {
-      return null;
-    }
+    const canLock =
+      confidence >= lockConfidence && patternMatch >= MIN_LOCK_PATTERN_MATCH;
+    return grid !== null || canLock ? estimate : null;
+  }
+
+  function fitGrid(
+    {periodFrames, mayBeHalfBeat}: PeriodEstimate,
+    frameCount: number,
+  ): BeatGrid {
+    const accentFrame = frameCount - ACCENT_DELAY_FRAMES;
     const ageFrames = findBeatAgeFrames(
       accents,
       periodFrames,
-      grid && frameCount - grid.beatFrame,
+      grid && accentFrame - grid.beatFrame,
     );
-    return {beatFrame: frameCount - ageFrames, periodFrames};
+    const halfTempoAgeFrames = mayBeHalfBeat
+      ? findHalfTempoAgeFrames(accents, periodFrames, ageFrames)
+      : null;
+    return halfTempoAgeFrames === null
+      ? {beatFrame: accentFrame - ageFrames, periodFrames}
+      : {
+          beatFrame: accentFrame - halfTempoAgeFrames,
+          periodFrames: 2 * periodFrames,
+        };
   }
 
   return function updateGrid(
-    {strength, noteChanges}: OnsetFrame,
+    {strength, features}: OnsetFrame,
     frameCount: number,
     sensitivity: number,
   ): BeatGrid | null {
     strengths.copyWithin(1, 0);
     strengths[0] = strength;
     accents.copyWithin(1, 0);
-    accents[0] = strength;
-    CHANGE_BANDS.forEach(({windowFrameCount}, index) => {
-      accents[windowFrameCount - 1] += NOTE_CHANGE_WEIGHT * noteChanges[index];
-    });
+    accents[0] = computeAccent(features);
     periodEstimator.addFrame(strengths);
     if (
       frameCount % UPDATE_INTERVAL_FRAMES === 0 &&
       frameCount >= WARM_UP_SEC * frameRateHz
     ) {
-      grid = fitGrid(frameCount, sensitivity);
+      const estimate = findPeriod(sensitivity);
+      grid = estimate && fitGrid(estimate, frameCount);
     }
     return grid;
   };

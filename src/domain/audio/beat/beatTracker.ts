@@ -1,10 +1,12 @@
 import {MINUTE_MS, SECOND_MS} from '../../time';
 import {createBeatGridEstimator, type BeatGrid} from './beatGrid';
-import {createOnsetDetector, ONSET_HOP_SIZE} from './onsetDetector';
+import {
+  createOnsetDetector,
+  ONSET_DELAY_FRAMES,
+  ONSET_HOP_SIZE,
+} from './onsetDetector';
 
 const DEFAULT_SENSITIVITY = 0.5;
-/** A sound's onset strength peaks this long after the sound starts. */
-const ONSET_DELAY_FRAMES = 1.5;
 /** Beats are reported this early, so that chunks up to this long delay none. */
 const LOOKAHEAD_MS = 120;
 /** The same beat is not reported twice when the grid moves. */

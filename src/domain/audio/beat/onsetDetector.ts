@@ -1,7 +1,7 @@
 import {createFrameSplitter} from '../../dsp/frameSplitter';
 import {computeMean, createPowerSpectrum} from '../../dsp/powerSpectrum';
-import {CHANGE_BANDS, createBandChange} from './bandChange';
 import {createBandFlux} from './bandFlux';
+import {createNoteChanges, NOTE_CHANGE_COUNT} from './noteChanges';
 
 const DECIMATION_FACTOR = 4;
 /** In decimated samples: a 46 ms frame every 23 ms at 44.1 kHz. */
@@ -9,16 +9,20 @@ const FRAME_SIZE = 512;
 const HOP_SIZE = 256;
 /** Input samples between two onset strengths. */
 export const ONSET_HOP_SIZE = HOP_SIZE * DECIMATION_FACTOR;
+/** A sound's onset strength peaks this long after the sound starts. */
+export const ONSET_DELAY_FRAMES = 1.5;
 /** Seven bands of about an octave, from 43 Hz to 5.5 kHz at 44.1 kHz. */
 const FLUX_EDGE_BINS = [2, 6, 12, 24, 48, 96, 192, 256];
+const FLUX_BAND_COUNT = FLUX_EDGE_BINS.length - 1;
 /** The bands of noise are independent; those of music add up to more. */
-export const NOISE_STRENGTH_VARIANCE = FLUX_EDGE_BINS.length - 1;
+export const NOISE_STRENGTH_VARIANCE = FLUX_BAND_COUNT;
+export const FEATURE_COUNT = FLUX_BAND_COUNT + NOTE_CHANGE_COUNT;
 
 export interface OnsetFrame {
   /** How sharply the spectrum rose. The mean is about 0. */
   strength: number;
-  /** How much the notes changed in each of `CHANGE_BANDS`. The means are about 0. */
-  noteChanges: number[];
+  /** Z-scores of each band's rise, followed by those of the note changes. */
+  features: number[];
 }
 
 /**
@@ -31,7 +35,7 @@ export function createOnsetDetector(onFrame: (frame: OnsetFrame) => void) {
   const fluxBands = FLUX_EDGE_BINS.slice(1).map((endBin, index) =>
     createBandFlux(FLUX_EDGE_BINS[index], endBin),
   );
-  const changeBands = CHANGE_BANDS.map(createBandChange);
+  const computeNoteChanges = createNoteChanges();
 
   return createFrameSplitter(ONSET_HOP_SIZE, ONSET_HOP_SIZE, hop => {
     samples.copyWithin(0, HOP_SIZE);
@@ -43,12 +47,12 @@ export function createOnsetDetector(onFrame: (frame: OnsetFrame) => void) {
     }
     const powers = computePowers(samples);
     const totalPower = computeMean(powers) * powers.length;
+    const fluxes = fluxBands.map(computeFlux =>
+      computeFlux(powers, totalPower),
+    );
     onFrame({
-      strength: fluxBands.reduce(
-        (sum, computeFlux) => sum + computeFlux(powers, totalPower),
-        0,
-      ),
-      noteChanges: changeBands.map(computeChange => computeChange(powers)),
+      strength: fluxes.reduce((sum, flux) => sum + flux),
+      features: fluxes.concat(computeNoteChanges(powers)),
     });
   });
 }

@@ -2,24 +2,38 @@ import {interpolateValue} from './interpolateValue';
 import {NOISE_STRENGTH_VARIANCE} from './onsetDetector';
 
 const MIN_TEMPO_BPM = 75;
-const MAX_TEMPO_BPM = 201;
+const MAX_TEMPO_BPM = 196;
 /** The ratio of adjacent candidate tempos. */
 const TEMPO_STEP_RATIO = 1.003;
 /** A log-normal prior chooses between a tempo and its double. */
-const PRIOR_CENTER_BPM = 145;
-const PRIOR_WIDTH_OCTAVES = 1.3;
-const BEATS_PER_BAR = 4;
-const THREE_BEAT_WEIGHT = 0.5;
-const CORRELATION_TIME_CONSTANT_SEC = 6;
+const PRIOR_CENTER_BPM = 140;
+const PRIOR_WIDTH_OCTAVES = 1;
+/**
+ * A rhythm repeats most after two, four and eight beats. Half a beat rules out a
+ * period of three sixteenth notes, and three beats rule out double the tempo.
+ * The weights sum to 1.
+ */
+const SCORED_LAGS = [
+  {beatCount: 0.5, weight: 0.06},
+  {beatCount: 1, weight: 0.12},
+  {beatCount: 2, weight: 0.23},
+  {beatCount: 3, weight: 0.12},
+  {beatCount: 4, weight: 0.29},
+  {beatCount: 8, weight: 0.18},
+];
+const MAX_LAG_BEATS = Math.max(...SCORED_LAGS.map(lag => lag.beatCount));
+const CORRELATION_TIME_CONSTANT_SEC = 4.5;
 const DISCOUNT_FACTOR = 0.7;
 /** Periods within this fraction of the locked one get `CONTINUITY_GAIN`. */
 const CONTINUITY_TOLERANCE = 0.04;
 const CONTINUITY_GAIN = 1.15;
 
-interface PeriodEstimate {
+export interface PeriodEstimate {
   periodFrames: number;
-  /** The period's correlation above the average candidate's: 0.1 is faint, 0.2 clear. */
+  /** The period's score above the average candidate's: 0.1 is faint, 0.2 clear. */
   confidence: number;
+  /** True if half the tempo is in range, and no onsets subdivide the period. */
+  mayBeHalfBeat: boolean;
 }
 
 /** Returns the candidates, longest period first. */
@@ -38,28 +52,21 @@ function createCandidates(frameRateHz: number) {
 /** Finds the beat period in a running autocorrelation of the onset strength. */
 export function createPeriodEstimator(frameRateHz: number) {
   const candidates = createCandidates(frameRateHz);
-  const lagCount = Math.ceil(BEATS_PER_BAR * candidates[0].periodFrames) + 2;
+  const maxPeriodFrames = candidates[0].periodFrames;
+  const lagCount = Math.ceil(MAX_LAG_BEATS * maxPeriodFrames) + 2;
   const decay = Math.exp(-1 / (CORRELATION_TIME_CONSTANT_SEC * frameRateHz));
   const noiseEnergy = NOISE_STRENGTH_VARIANCE / (1 - decay);
   const correlations = new Float64Array(lagCount);
   // Starting as if after noise keeps chance correlations in the first seconds low.
   correlations[0] = noiseEnergy;
 
-  function scorePeriod(periodFrames: number) {
-    // A rhythm repeats after a beat, half a bar and a bar.
-    const sum =
-      interpolateValue(correlations, periodFrames) +
-      interpolateValue(correlations, (BEATS_PER_BAR / 2) * periodFrames) +
-      interpolateValue(correlations, BEATS_PER_BAR * periodFrames);
-    // Three or five sixteenth notes also repeat, but have no onset half way.
-    const penalty = Math.min(
-      0,
-      interpolateValue(correlations, periodFrames / 2),
-    );
-    // At double the true tempo, three periods end on an off-beat.
-    const bonus =
-      THREE_BEAT_WEIGHT * interpolateValue(correlations, 3 * periodFrames);
-    return {correlation: sum / 3, score: sum + penalty + bonus};
+  function scorePeriod(periodFrames: number): number {
+    let score = 0;
+    for (const {beatCount, weight} of SCORED_LAGS) {
+      score +=
+        weight * interpolateValue(correlations, beatCount * periodFrames);
+    }
+    return score;
   }
 
   /**
@@ -89,10 +96,10 @@ export function createPeriodEstimator(frameRateHz: number) {
     },
 
     estimatePeriod(lockedPeriodFrames: number | null): PeriodEstimate {
-      let best = {periodFrames: 0, correlation: 0, weightedScore: -Infinity};
-      let correlationSum = 0;
+      let best = {periodFrames: 0, score: 0, weightedScore: -Infinity};
+      let scoreSum = 0;
       for (const {periodFrames, prior} of candidates) {
-        const {correlation, score} = scorePeriod(periodFrames);
+        const score = scorePeriod(periodFrames);
         const isContinuous =
           lockedPeriodFrames !== null &&
           Math.abs(periodFrames / lockedPeriodFrames - 1) <
@@ -100,14 +107,17 @@ export function createPeriodEstimator(frameRateHz: number) {
         const weightedScore =
           score * prior * (isContinuous ? CONTINUITY_GAIN : 1);
         if (weightedScore > best.weightedScore) {
-          best = {periodFrames, correlation, weightedScore};
+          best = {periodFrames, score, weightedScore};
         }
-        correlationSum += correlation;
+        scoreSum += score;
       }
-      const prominence = best.correlation - correlationSum / candidates.length;
+      const prominence = best.score - scoreSum / candidates.length;
       return {
         periodFrames: best.periodFrames,
         confidence: computeConfidence(prominence),
+        mayBeHalfBeat:
+          2 * best.periodFrames <= maxPeriodFrames &&
+          interpolateValue(correlations, best.periodFrames / 2) < 0,
       };
     },
   };
