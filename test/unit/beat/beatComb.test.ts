@@ -30,12 +30,29 @@ describe('findHalfTempoAgeFrames', () => {
     [5, 0.5, 3],
     [-1, 5, 17],
     [5, 2, null],
+    [-1, -1, null],
   ])(
     'maps alternating accents of %d and %d to %p',
     (latestAccent, previousAccent, expectedAgeFrames) => {
       const accents = createAccents(latestAccent, previousAccent);
 
-      expect(findHalfTempoAgeFrames(accents, 14, 3)).toBe(expectedAgeFrames);
+      expect(findHalfTempoAgeFrames(accents, 14, 3, false)).toBe(
+        expectedAgeFrames,
+      );
+    },
+  );
+
+  it.each([
+    [2, 3],
+    [4, null],
+  ])(
+    'maps accents of 5 and %d to %p while at half tempo',
+    (previousAccent, expectedAgeFrames) => {
+      const accents = createAccents(5, previousAccent);
+
+      expect(findHalfTempoAgeFrames(accents, 14, 3, true)).toBe(
+        expectedAgeFrames,
+      );
     },
   );
 });

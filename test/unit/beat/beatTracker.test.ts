@@ -104,6 +104,15 @@ describe('beat tracker', () => {
     expect(computeMaxBeatErrorMs(beatTimesMs, 500)).toBeLessThan(30);
   });
 
+  it('reports every beat of fast drums when noise masks the hi-hats', () => {
+    const {beatTimesMs} = trackBeats(addNoise(synthesizeDrums(180, 8, 95)));
+
+    // Beats 16 to 23, which are 333 ms apart.
+    expect(
+      beatTimesMs.filter(timeMs => timeMs > 5100 && timeMs < 7900),
+    ).toHaveLength(8);
+  });
+
   it('follows note changes rather than a louder off-beat snare', () => {
     const {beatTimesMs} = trackBeats(synthesizeOffBeatSnare());
 

@@ -10,6 +10,8 @@ const CONTINUITY_TOLERANCE_BEATS = 0.12;
 const CONTINUITY_BONUS = 6;
 /** Every second beat is an off-beat if its accent is below this fraction of the others'. */
 const OFF_BEAT_ACCENT_RATIO = 0.3;
+/** Applies at half tempo instead, so that the flash rate does not oscillate. */
+const HELD_OFF_BEAT_ACCENT_RATIO = 0.6;
 /** About 2 s of onsets are compared with the two bars before each of them. */
 const MATCH_FRAME_COUNT = 86;
 const PATTERN_BEAT_COUNT = 8;
@@ -71,13 +73,18 @@ export function findHalfTempoAgeFrames(
   accents: Float64Array,
   periodFrames: number,
   ageFrames: number,
+  isAtHalfTempo: boolean,
 ): number | null {
   const pairCount = countBeats(accents, 2 * periodFrames);
   const [latestSum, previousSum] = [ageFrames, ageFrames + periodFrames].map(
     startFrames => sumComb(accents, 2 * periodFrames, startFrames, pairCount),
   );
   const strongerSum = Math.max(latestSum, previousSum);
-  if (Math.min(latestSum, previousSum) >= OFF_BEAT_ACCENT_RATIO * strongerSum) {
+  const weakerSum = Math.min(latestSum, previousSum);
+  const maxRatio = isAtHalfTempo
+    ? HELD_OFF_BEAT_ACCENT_RATIO
+    : OFF_BEAT_ACCENT_RATIO;
+  if (strongerSum <= 0 || weakerSum >= maxRatio * strongerSum) {
     return null;
   }
   return latestSum === strongerSum ? ageFrames : ageFrames + periodFrames;

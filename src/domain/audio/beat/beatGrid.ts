@@ -6,7 +6,11 @@ import {
   findHalfTempoAgeFrames,
 } from './beatComb';
 import type {OnsetFrame} from './onsetDetector';
-import {createPeriodEstimator, type PeriodEstimate} from './periodEstimator';
+import {
+  createPeriodEstimator,
+  isSamePeriod,
+  type PeriodEstimate,
+} from './periodEstimator';
 
 const HISTORY_SEC = 12;
 /** About one bar at the slowest tempo. */
@@ -74,9 +78,17 @@ export function createBeatGridEstimator(frameRateHz: number) {
       periodFrames,
       grid && accentFrame - grid.beatFrame,
     );
-    const halfTempoAgeFrames = mayBeHalfBeat
-      ? findHalfTempoAgeFrames(accents, periodFrames, ageFrames)
-      : null;
+    const isAtHalfTempo =
+      grid !== null && isSamePeriod(2 * periodFrames, grid.periodFrames);
+    const halfTempoAgeFrames =
+      mayBeHalfBeat || isAtHalfTempo
+        ? findHalfTempoAgeFrames(
+            accents,
+            periodFrames,
+            ageFrames,
+            isAtHalfTempo,
+          )
+        : null;
     return halfTempoAgeFrames === null
       ? {beatFrame: accentFrame - ageFrames, periodFrames}
       : {

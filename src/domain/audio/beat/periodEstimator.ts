@@ -22,6 +22,8 @@ const SCORED_LAGS = [
   {beatCount: 8, weight: 0.18},
 ];
 const MAX_LAG_BEATS = Math.max(...SCORED_LAGS.map(lag => lag.beatCount));
+/** Adjacent beats alternate if they correlate less than this, relative to beats two apart. */
+const ALTERNATION_RATIO = 0.9;
 const CORRELATION_TIME_CONSTANT_SEC = 4.5;
 const DISCOUNT_FACTOR = 0.7;
 /** Periods within this fraction of the locked one get `CONTINUITY_GAIN`. */
@@ -32,8 +34,15 @@ export interface PeriodEstimate {
   periodFrames: number;
   /** The period's score above the average candidate's: 0.1 is faint, 0.2 clear. */
   confidence: number;
-  /** True if half the tempo is in range, and no onsets subdivide the period. */
+  /** True if the onsets also fit a slow song, with two periods to a beat. */
   mayBeHalfBeat: boolean;
+}
+
+export function isSamePeriod(
+  periodFrames: number,
+  lockedPeriodFrames: number,
+): boolean {
+  return Math.abs(periodFrames / lockedPeriodFrames - 1) < CONTINUITY_TOLERANCE;
 }
 
 /** Returns the candidates, longest period first. */
@@ -69,6 +78,17 @@ export function createPeriodEstimator(frameRateHz: number) {
     return score;
   }
 
+  /** Nothing subdivides the period, and kick and snare alternate at twice its length. */
+  function resemblesHalfBeat(periodFrames: number): boolean {
+    const getCorrelation = (periodCount: number) =>
+      interpolateValue(correlations, periodCount * periodFrames);
+    return (
+      2 * periodFrames <= maxPeriodFrames &&
+      getCorrelation(0.5) < 0 &&
+      getCorrelation(2) < ALTERNATION_RATIO * getCorrelation(4)
+    );
+  }
+
   /**
    * Onsets weaker than those of noise, such as the ripple of a hum, are not scaled
    * up. Strong ones, such as syllables, are few and align by chance, so they are
@@ -102,8 +122,7 @@ export function createPeriodEstimator(frameRateHz: number) {
         const score = scorePeriod(periodFrames);
         const isContinuous =
           lockedPeriodFrames !== null &&
-          Math.abs(periodFrames / lockedPeriodFrames - 1) <
-            CONTINUITY_TOLERANCE;
+          isSamePeriod(periodFrames, lockedPeriodFrames);
         const weightedScore =
           score * prior * (isContinuous ? CONTINUITY_GAIN : 1);
         if (weightedScore > best.weightedScore) {
@@ -115,9 +134,7 @@ export function createPeriodEstimator(frameRateHz: number) {
       return {
         periodFrames: best.periodFrames,
         confidence: computeConfidence(prominence),
-        mayBeHalfBeat:
-          2 * best.periodFrames <= maxPeriodFrames &&
-          interpolateValue(correlations, best.periodFrames / 2) < 0,
+        mayBeHalfBeat: resemblesHalfBeat(best.periodFrames),
       };
     },
   };
