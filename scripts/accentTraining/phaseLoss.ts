@@ -11,12 +11,12 @@ export interface Loss {
 }
 
 /**
- * Averages `accents` over the beats at each offset up to `maxOffsetFrames`, as the
- * tracker's comb does. The loss is the softmax cross-entropy of offset 0.
+ * Averages `accents` over the beats at each offset up to `maxOffsetFrames`, much
+ * like the tracker's comb. The loss is the softmax cross-entropy of offset 0.
  */
 export function computePhaseLoss(
   accents: Float64Array,
-  beatIndices: number[],
+  beatFrameIndices: number[],
   maxOffsetFrames: number,
 ): Loss {
   const offsets = Array.from(
@@ -24,19 +24,21 @@ export function computePhaseLoss(
     (_, index) => index - maxOffsetFrames,
   );
   const likelihoods = offsets.map(offset =>
-    Math.exp(computeMean(beatIndices.map(index => accents[index + offset]))),
+    Math.exp(
+      computeMean(beatFrameIndices.map(index => accents[index + offset])),
+    ),
   );
   const likelihoodSum = likelihoods.reduce((sum, value) => sum + value);
   const beatProbability = likelihoods[maxOffsetFrames] / likelihoodSum;
   const flooredProbability = beatProbability + PROBABILITY_FLOOR;
 
-  const scale = beatProbability / flooredProbability / beatIndices.length;
+  const scale = beatProbability / flooredProbability / beatFrameIndices.length;
   const gradients = new Float64Array(accents.length);
   offsets.forEach((offset, offsetIndex) => {
     const error =
       likelihoods[offsetIndex] / likelihoodSum - (offset === 0 ? 1 : 0);
-    for (const beatIndex of beatIndices) {
-      gradients[beatIndex + offset] += scale * error;
+    for (const frameIndex of beatFrameIndices) {
+      gradients[frameIndex + offset] += scale * error;
     }
   });
   return {value: -Math.log(flooredProbability), gradients};

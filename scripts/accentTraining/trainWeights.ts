@@ -37,25 +37,28 @@ function createLayer(shape: ConvolutionLayer, random: Random): TrainableLayer {
   return {shape, weights, gradients: new Float64Array(weights.length)};
 }
 
-/** Returns a run of beats. `beatIndices` refers to the accents of `features`. */
+/** Returns a run of beats. `beatFrameIndices` refers to the accents of `features`. */
 function drawExample(clips: TrainingClip[], {drawIndex}: Random) {
   const clip = clips[drawIndex(clips.length)];
-  const candidates = clip.beatIndices.slice(
+  const candidates = clip.beatFrameIndices.slice(
     MARGIN_BEAT_COUNT,
     -MARGIN_BEAT_COUNT,
   );
-  const beatIndices = candidates
+  const beatFrameIndices = candidates
     .slice(drawIndex(candidates.length - EXAMPLE_BEAT_COUNT + 1))
     .slice(0, EXAMPLE_BEAT_COUNT);
-  const halfPeriodFrames = Math.ceil((beatIndices[1] - beatIndices[0]) / 2);
-  const startIndex = beatIndices[0] - halfPeriodFrames;
-  const endIndex = beatIndices[EXAMPLE_BEAT_COUNT - 1] + halfPeriodFrames + 1;
+  const halfPeriodFrames = Math.ceil(
+    (beatFrameIndices[1] - beatFrameIndices[0]) / 2,
+  );
+  const startIndex = beatFrameIndices[0] - halfPeriodFrames;
+  const endIndex =
+    beatFrameIndices[EXAMPLE_BEAT_COUNT - 1] + halfPeriodFrames + 1;
   return {
     features: clip.features.subarray(
       (startIndex - CONTEXT_FRAME_COUNT) * FEATURE_COUNT,
       (endIndex + ACCENT_DELAY_FRAMES) * FEATURE_COUNT,
     ),
-    beatIndices: beatIndices.map(index => index - startIndex),
+    beatFrameIndices: beatFrameIndices.map(index => index - startIndex),
     halfPeriodFrames,
   };
 }
@@ -72,13 +75,13 @@ export function trainWeights(
   for (let stepIndex = 0; stepIndex < stepCount; stepIndex++) {
     let lossSum = 0;
     for (let exampleIndex = 0; exampleIndex < batchSize; exampleIndex++) {
-      const {features, beatIndices, halfPeriodFrames} = drawExample(
+      const {features, beatFrameIndices, halfPeriodFrames} = drawExample(
         clips,
         random,
       );
       lossSum += accumulateGradients(layers, features, accents =>
         addMagnitudePenalty(
-          computePhaseLoss(accents, beatIndices, halfPeriodFrames),
+          computePhaseLoss(accents, beatFrameIndices, halfPeriodFrames),
           accents,
         ),
       );

@@ -25,8 +25,9 @@ const ROOM_GENERATORS = [
   drawVenue,
 ];
 const MAX_SPEED_CHANGE = 0.15;
-const MIN_TEMPO_BPM = 90;
-const MAX_TEMPO_BPM = 186;
+/** About the octave that the labels cover, so that no clip is labelled outside it. */
+const MIN_CLIP_TEMPO_BPM = 90;
+const MAX_CLIP_TEMPO_BPM = 186;
 /** A clip quieter than this, relative to the song's excerpt, often has no drums. */
 const MIN_RMS_RATIO = 0.4;
 const FRAME_RATE_HZ = SAMPLE_RATE_HZ / ONSET_HOP_SIZE;
@@ -35,7 +36,7 @@ export interface TrainingClip {
   /** `FEATURE_COUNT` values per frame. */
   features: Float64Array;
   /** For each beat, the index of the frame in which its onset peaks. */
-  beatIndices: number[];
+  beatFrameIndices: number[];
 }
 
 export function extractFeatures({samples, beatTimesSec}: Clip): TrainingClip {
@@ -47,7 +48,7 @@ export function extractFeatures({samples, beatTimesSec}: Clip): TrainingClip {
   return {
     features: new Float64Array(features),
     // The frame at index 0 ends one hop into the clip.
-    beatIndices: beatTimesSec.map(
+    beatFrameIndices: beatTimesSec.map(
       timeSec => Math.round(timeSec * FRAME_RATE_HZ + ONSET_DELAY_FRAMES) - 1,
     ),
   };
@@ -55,8 +56,8 @@ export function extractFeatures({samples, beatTimesSec}: Clip): TrainingClip {
 
 function drawClip(song: Song, recording: Clip, {drawNumber}: Random): Clip {
   const speedRatio = drawNumber(
-    Math.max(1 - MAX_SPEED_CHANGE, MIN_TEMPO_BPM / song.tempoBpm),
-    Math.min(1 + MAX_SPEED_CHANGE, MAX_TEMPO_BPM / song.tempoBpm),
+    Math.max(1 - MAX_SPEED_CHANGE, MIN_CLIP_TEMPO_BPM / song.tempoBpm),
+    Math.min(1 + MAX_SPEED_CHANGE, MAX_CLIP_TEMPO_BPM / song.tempoBpm),
   );
   const startSec = drawNumber(0, song.durationSec - speedRatio * CLIP_SEC);
   return extractClip(recording, startSec, CLIP_SEC, speedRatio);

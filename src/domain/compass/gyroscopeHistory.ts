@@ -8,7 +8,7 @@ import {
 import {createSampleParser, type VectorSample} from '../sensors/vectorSamples';
 import {SECOND_MS} from '../time';
 
-/** A gyroscope that is further behind another sensor counts as stopped. */
+/** A gyroscope more than this far behind another sensor counts as stopped. */
 const MAX_DELAY_MS = 250;
 /** Covers a batch that arrives late, followed by one that arrives early. */
 const HISTORY_DURATION_MS = 2 * MAX_DELAY_MS;

@@ -3,8 +3,14 @@ import {trainWeights} from '../../../scripts/accentTraining/trainWeights';
 import {createAccentModel} from '../../../src/domain/audio/beat/accentModel';
 import {whiteNoise} from '../../fakes/audioSignals';
 
-function findPeakIndex(values: number[]): number {
-  return values.indexOf(Math.max(...values));
+const FEATURE_COUNT = 16;
+const TREBLE_FLUX_INDEX = 5;
+
+function findPeakIndex(values: number[], startIndex: number, endIndex: number) {
+  return values.indexOf(
+    Math.max(...values.slice(startIndex, endIndex)),
+    startIndex,
+  );
 }
 
 describe('trainWeights', () => {
@@ -13,12 +19,12 @@ describe('trainWeights', () => {
     const featureFrames = Array.from({length: 280}, (_, index) => [
       index % 14 === 0 ? 3 : 0,
       index % 14 === 7 ? 5 : 0,
-      ...Array(14).fill(0),
+      ...Array(FEATURE_COUNT - 2).fill(0),
     ]);
-    const beatIndices = Array.from({length: 20}, (_, index) => 14 * index);
+    const beatFrameIndices = Array.from({length: 20}, (_, index) => 14 * index);
 
     const weights = trainWeights(
-      [{features: Float64Array.from(featureFrames.flat()), beatIndices}],
+      [{features: Float64Array.from(featureFrames.flat()), beatFrameIndices}],
       {
         stepCount: 40,
         batchSize: 1,
@@ -26,7 +32,13 @@ describe('trainWeights', () => {
     );
 
     const accents = featureFrames.map(createAccentModel(weights));
-    expect(154 + findPeakIndex(accents.slice(154, 168))).toBe(140 + 20);
+    const beatFrameIndex = beatFrameIndices[10];
+    const peakIndex = findPeakIndex(
+      accents,
+      beatFrameIndex + 14,
+      beatFrameIndex + 28,
+    );
+    expect(peakIndex - beatFrameIndex).toBe(20);
   });
 });
 
@@ -37,13 +49,15 @@ describe('extractFeatures', () => {
       (_, index) => Math.exp(-(index % 22_050) / 4000) * whiteNoise(index),
     );
 
-    const {features, beatIndices} = extractFeatures({
+    const {features, beatFrameIndices} = extractFeatures({
       samples,
       beatTimesSec: [1],
     });
 
-    const trebleFluxes = [...features].filter((_, index) => index % 16 === 5);
-    expect(beatIndices).toEqual([44]);
-    expect(35 + findPeakIndex(trebleFluxes.slice(35, 55))).toBe(44);
+    const trebleFluxes = [...features].filter(
+      (_, index) => index % FEATURE_COUNT === TREBLE_FLUX_INDEX,
+    );
+    expect(beatFrameIndices).toEqual([44]);
+    expect(findPeakIndex(trebleFluxes, 35, 55)).toBe(44);
   });
 });
