@@ -8,19 +8,19 @@ function setUpStreams() {
   const services = createFakeServices();
   const streams = createSensorStreams({services});
 
-  function subscribe(rateHz: number, kind: SensorKind = 'gyroscope') {
+  function addSubscriber(rateHz: number, kind: SensorKind = 'gyroscope') {
     const listener = {onReadings: jest.fn(), onError: jest.fn()};
     const unsubscribe = streams.subscribe({kind, rateHz, ...listener});
     return {...listener, unsubscribe};
   }
 
-  return {sensors: services.sensors, subscribe};
+  return {sensors: services.sensors, addSubscriber};
 }
 
 it('delivers one hardware stream to every subscriber', () => {
-  const {sensors, subscribe} = setUpStreams();
-  const first = subscribe(50);
-  const second = subscribe(50);
+  const {sensors, addSubscriber} = setUpStreams();
+  const first = addSubscriber(50);
+  const second = addSubscriber(50);
 
   sensors.emitReadings('gyroscope', READINGS);
 
@@ -29,36 +29,36 @@ it('delivers one hardware stream to every subscriber', () => {
 });
 
 it('runs at the highest subscribed rate', () => {
-  const {sensors, subscribe} = setUpStreams();
+  const {sensors, addSubscriber} = setUpStreams();
 
-  subscribe(20);
-  subscribe(200);
-  subscribe(50);
+  addSubscriber(20);
+  addSubscriber(200);
+  addSubscriber(50);
 
   expect(sensors.streams.get('gyroscope')?.rateHz).toBe(200);
 });
 
 it('lowers the rate when the fastest subscriber unsubscribes', () => {
-  const {sensors, subscribe} = setUpStreams();
-  subscribe(20);
+  const {sensors, addSubscriber} = setUpStreams();
+  addSubscriber(20);
 
-  subscribe(200).unsubscribe();
+  addSubscriber(200).unsubscribe();
 
   expect(sensors.streams.get('gyroscope')?.rateHz).toBe(20);
 });
 
 it('stops the hardware when the last subscriber unsubscribes', () => {
-  const {sensors, subscribe} = setUpStreams();
+  const {sensors, addSubscriber} = setUpStreams();
 
-  subscribe(50).unsubscribe();
+  addSubscriber(50).unsubscribe();
 
   expect(sensors.streams.size).toBe(0);
 });
 
 it('reports an error only to the subscribers of that sensor', () => {
-  const {sensors, subscribe} = setUpStreams();
-  const gyroscope = subscribe(50, 'gyroscope');
-  const barometer = subscribe(50, 'barometer');
+  const {sensors, addSubscriber} = setUpStreams();
+  const gyroscope = addSubscriber(50, 'gyroscope');
+  const barometer = addSubscriber(50, 'barometer');
 
   sensors.emitError('gyroscope');
 
